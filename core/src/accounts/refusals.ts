@@ -1,0 +1,3 @@
+export const accountRefusals = {
+  pro_required: [402, "That needs Pro."],
+} as const;

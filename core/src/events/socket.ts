@@ -1,0 +1,1 @@
+export type EventServerEvents = Record<never, never>;

@@ -1,0 +1,1 @@
+export type GroupServerEvents = Record<never, never>;

@@ -1,0 +1,1 @@
+export const leagueRefusals = {} as const;
