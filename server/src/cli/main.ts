@@ -1,0 +1,12 @@
+#!/usr/bin/env node
+import { APP_NAME, COMMAND_NAME } from "@paddlerack/core/brand";
+import { Command } from "commander";
+import { addServeCommand } from "./serve";
+
+const program = new Command(COMMAND_NAME).description(`The ${APP_NAME} server and its tools`);
+addServeCommand(program);
+
+await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  // A refused connection to a name with several addresses has only a code.
+  program.error(`${COMMAND_NAME}: ${error.message || error.code}`);
+});

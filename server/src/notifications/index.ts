@@ -1,0 +1,2 @@
+export { settle } from "./inbox";
+export { notify, retract, type Notice } from "./notify";

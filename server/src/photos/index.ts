@@ -1,0 +1,3 @@
+export function photoPath(photoId: string | null): string | null {
+  return photoId && `/api/photos/${photoId}`;
+}

@@ -1,0 +1,1 @@
+export type CourtsTables = Record<never, never>;

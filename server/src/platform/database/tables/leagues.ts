@@ -1,0 +1,1 @@
+export type LeaguesTables = Record<never, never>;
