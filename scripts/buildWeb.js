@@ -1,9 +1,27 @@
-import { execSync } from "node:child_process";
-import { rmSync } from "node:fs";
+import { readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress, constants, gzip } from "node:zlib";
+import { EXPO_ENVIRONMENT, run } from "./run.js";
 
-rmSync("dist/web", { recursive: true, force: true });
-execSync("npx expo export --platform web --output-dir ../dist/web", {
+const OUTPUT = "dist/web";
+// The top level is twenty times slower, for a tenth off the size.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+await rm(OUTPUT, { recursive: true, force: true });
+run(`npx expo export --platform web --output-dir ../${OUTPUT}`, {
   cwd: "mobile",
-  stdio: "inherit",
-  env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  env: EXPO_ENVIRONMENT,
 });
+
+// The server sends these copies to browsers that accept them.
+const names = await readdir(OUTPUT, { recursive: true });
+const compressible = names.filter((name) => /\.(js|css|json|geojson|ttf|svg)$/.test(name));
+await Promise.all(
+  compressible.map(async (name) => {
+    const file = join(OUTPUT, name);
+    const bytes = await readFile(file);
+    await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI));
+    await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+  }),
+);
