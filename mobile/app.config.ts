@@ -1,0 +1,50 @@
+// Expo compiles only this file; the hook lets it import core's TypeScript too.
+import "tsx/cjs";
+import type { ExpoConfig } from "expo/config";
+import { APP_NAME, COMMAND_NAME, LINK_SCHEME } from "../core/src/brand";
+
+const appId = process.env.APP_ID ?? `app.${COMMAND_NAME}`;
+
+const config: ExpoConfig = {
+  name: APP_NAME,
+  slug: COMMAND_NAME,
+  scheme: LINK_SCHEME,
+  version: "1.0.0",
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  ios: { bundleIdentifier: appId, usesAppleSignIn: true },
+  android: {
+    package: appId,
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+  web: { output: "single" },
+  plugins: [
+    "expo-router",
+    "expo-font",
+    "expo-web-browser",
+    "expo-notifications",
+    "expo-apple-authentication",
+    "@rnmapbox/maps",
+    "@react-native-community/datetimepicker",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: `${APP_NAME} uses your location to show courts and groups near you.`,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: `${APP_NAME} uses the photo you pick for your profile or your group.`,
+        cameraPermission: `${APP_NAME} uses the camera to take a photo for your profile or your group.`,
+        microphonePermission: false,
+      },
+    ],
+  ],
+  extra: { serverUrl: process.env.SERVER_URL, mapboxToken: process.env.MAPBOX_TOKEN },
+};
+
+export default config;

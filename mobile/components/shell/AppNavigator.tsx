@@ -1,0 +1,30 @@
+import { skipToken } from "@reduxjs/toolkit/query";
+import { Stack } from "expo-router";
+import { useEffect, type ReactNode } from "react";
+import { useAccess } from "@/hooks/useAccess";
+import { watchConnectivity } from "@/services/connectivity";
+import { runLiveSession } from "@/services/liveSession";
+import { meEndpoints } from "@/slices/meEndpoints";
+import { useAppSelector } from "@/store/hooks";
+import { RouteGate, useGateRedirects } from "./RouteGate";
+import { Watchers } from "./Watchers";
+
+export function AppNavigator(): ReactNode {
+  const token = useAppSelector((state) => state.session.token);
+  const access = useAccess();
+
+  useEffect(watchConnectivity, []);
+  useEffect(() => (token ? runLiveSession(token) : undefined), [token]);
+  meEndpoints.endpoints.me.useQuerySubscription(token ? undefined : skipToken);
+  useGateRedirects();
+
+  return (
+    <>
+      {access === "ready" && <Watchers />}
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => <RouteGate name={route.name}>{children}</RouteGate>}
+      />
+    </>
+  );
+}

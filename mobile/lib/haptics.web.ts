@@ -1,0 +1,3 @@
+const stayStill = (): void => undefined;
+
+export const haptics = { selection: stayStill, success: stayStill, error: stayStill };

@@ -1,0 +1,13 @@
+import { queuedWrites } from "@/slices/queuedWrites";
+import { session } from "@/slices/session";
+import { wantedLink } from "@/slices/wantedLink";
+import { apiReducer, boundStoredCopies, offlineCopies } from "./offlineCopies";
+import { persisted } from "./persisted";
+
+export const reducers = {
+  api: apiReducer,
+  session: session.reducer,
+  offlineCopies: persisted(offlineCopies, { transforms: [boundStoredCopies], throttle: 250 }),
+  queuedWrites: persisted(queuedWrites),
+  wantedLink: persisted(wantedLink),
+};
