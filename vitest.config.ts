@@ -1,10 +1,11 @@
 import { defineConfig } from "vitest/config";
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   test: {
-    include: ["{core,server}/src/**/*.test.ts"],
+    include: [mode === "postgres" ? "server/src/**/*.test.ts" : "{core,server}/src/**/*.test.ts"],
+    globalSetup: mode === "postgres" ? ["server/src/testing/postgresSetup.ts"] : [],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000, interval: 10 } },
   },
-});
+}));

@@ -17,7 +17,7 @@ export interface RunningServer {
 
 export async function startServer(context: Context): Promise<RunningServer> {
   const http = createHttpServer(context, FEATURES, findSession);
-  const stopSockets = startSocketServer(http.server, context, FEATURES, findSession);
+  const stopSockets = await startSocketServer(http.server, context, FEATURES, findSession);
   http.addHook("preClose", stopSockets);
   http.addHook("onClose", () => context.db.destroy());
   const { HOST, PORT } = context.settings;

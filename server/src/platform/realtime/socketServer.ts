@@ -7,6 +7,7 @@ import type { Feature } from "../feature";
 import type { Limit } from "../limits";
 import { asRefusal, Refusal } from "../refusal";
 import type { Authenticate, Session } from "../session";
+import { boundBacklog } from "./backlog";
 import { parsePayload, type Caller, type SocketHandler } from "./handlers";
 import { audienceName } from "./realtime";
 import { startRelay } from "./relay";
@@ -17,12 +18,12 @@ const MAX_PACKET_BYTES = 1_000_000;
 const SOCKET_EVENTS: Limit = { name: "socket events", count: 1000, perMs: 10 * SECOND };
 
 /** Returns a function that drops every socket and stops. */
-export function startSocketServer(
+export async function startSocketServer(
   http: HttpServer,
   context: Context,
   features: Feature[],
   authenticate: Authenticate,
-): () => Promise<void> {
+): Promise<() => Promise<void>> {
   const io: SocketServer = new Server(http, {
     transports: ["websocket"],
     serveClient: false,
@@ -35,9 +36,10 @@ export function startSocketServer(
 
   context.realtime.onInstruction((instruction) => rooms.carryOut(instruction));
   const { DATABASE_URL } = context.settings;
-  const stopRelay = DATABASE_URL ? startRelay(io, rooms, context, DATABASE_URL) : undefined;
+  const relay = DATABASE_URL ? await startRelay(io, rooms, context, DATABASE_URL) : undefined;
 
   async function requireSession(socket: PlayerSocket): Promise<Session> {
+    if (relay && !relay.isListening()) throw new Refusal("unavailable");
     const token: unknown = socket.handshake.auth.token;
     const session = typeof token === "string" && (await authenticate(context, token));
     if (!session) throw new Refusal("signed_out");
@@ -74,6 +76,7 @@ export function startSocketServer(
   });
 
   io.on("connection", (socket) => {
+    boundBacklog(socket);
     const { id, userId } = socket.data.session;
     void socket.join([audienceName({ userId }), audienceName({ sessionId: id })]);
     // A sign-out during the handshake would have missed this socket.
@@ -97,6 +100,6 @@ export function startSocketServer(
     // Closing the transports, unlike disconnecting, leaves the clients trying to come back.
     io.engine.close();
     await io.sockets.adapter.close();
-    await stopRelay?.();
+    await relay?.close();
   };
 }
