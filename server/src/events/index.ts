@@ -1,0 +1,2 @@
+export { requireShareableEvent } from "./access";
+export { eventCancelled, eventChanged, eventShared } from "./signals";
