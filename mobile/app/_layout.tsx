@@ -6,6 +6,7 @@ import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { Provider } from "react-redux";
 import { AppFrame } from "@/components/shell/AppFrame";
 import { AppNavigator } from "@/components/shell/AppNavigator";
+import { Watchers } from "@/components/shell/Watchers";
 import { fontFiles } from "@/constants/fontFiles";
 import { useTheme } from "@/hooks/useTheme";
 import { restoreStore, store } from "@/store";
@@ -37,7 +38,7 @@ export default function RootLayout(): ReactNode {
       <ThemeProvider value={navigationTheme}>
         <StatusBar style="auto" />
         <AppFrame>
-          <AppNavigator />
+          <AppNavigator watchers={<Watchers />} />
         </AppFrame>
       </ThemeProvider>
     </Provider>

@@ -7,9 +7,9 @@ import { runLiveSession } from "@/services/liveSession";
 import { meEndpoints } from "@/slices/meEndpoints";
 import { useAppSelector } from "@/store/hooks";
 import { RouteGate, useGateRedirects } from "./RouteGate";
-import { Watchers } from "./Watchers";
 
-export function AppNavigator(): ReactNode {
+/** `watchers` is mounted only while someone is signed in with a finished profile. */
+export function AppNavigator({ watchers }: { watchers: ReactNode }): ReactNode {
   const token = useAppSelector((state) => state.session.token);
   const access = useAccess();
 
@@ -20,7 +20,7 @@ export function AppNavigator(): ReactNode {
 
   return (
     <>
-      {access === "ready" && <Watchers />}
+      {access === "ready" && watchers}
       <Stack
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => <RouteGate name={route.name}>{children}</RouteGate>}

@@ -1,0 +1,22 @@
+const TRANSFORMED = [
+  "react-native",
+  "@react-native",
+  "@react-navigation",
+  "expo",
+  "@expo",
+  "@shopify",
+  "@reduxjs",
+  "react-redux",
+  "immer",
+  "uuid",
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  setupFilesAfterEnv: ["<rootDir>/testing/mocks.tsx", "<rootDir>/testing/lifecycle.ts"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join("|")})`],
+});
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 60_000 };
