@@ -1,13 +1,12 @@
-import { userSchema } from "@paddlerack/core/accounts/user";
+import { HOUR } from "@paddlerack/core/durations";
 import type { Feature } from "../platform/feature";
-import { loadUser, presentUser } from "./users";
+import { dropExpiredCodes } from "./codes";
+import { profileRoutes, sessionRoutes } from "./routes";
 
 export const accounts: Feature = {
-  routes(api, { db }) {
-    api.get(
-      "/me",
-      { schema: { summary: "My account", response: { 200: userSchema } } },
-      async ({ session }) => presentUser(await loadUser(db, session.userId)),
-    );
+  routes(api, context) {
+    sessionRoutes(api, context);
+    profileRoutes(api, context);
   },
+  jobs: [{ name: "code expiry", everyMs: HOUR, run: dropExpiredCodes }],
 };

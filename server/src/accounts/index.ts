@@ -1,4 +1,16 @@
 export { loadPlayers } from "./players";
+export { issueResetLink } from "./passwordReset";
+export { hashPassword, savePasswordHash } from "./passwords";
 export { findSession, issueSession } from "./sessions";
 export { accountDeleting } from "./signals";
-export { insertUser, loadUser, lockUser, requirePro, type NewUser, type UserRow } from "./users";
+export {
+  findUserByEmail,
+  insertUser,
+  insertUserIfEmailFree,
+  loadUser,
+  lockUser,
+  requirePro,
+  updateUser,
+  type NewUser,
+  type UserRow,
+} from "./users";

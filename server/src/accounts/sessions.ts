@@ -28,3 +28,16 @@ const lookUp = perContext(({ db }) =>
 );
 
 export const findSession: Authenticate = (context, token) => lookUp(context)("", digest(token));
+
+/** Ends one session, or all of a user's, and drops their sockets. Push tokens go with them. */
+export async function revokeSessions(
+  unit: Unit,
+  which: { sessionId: string } | { userId: string },
+): Promise<void> {
+  const match = "sessionId" in which ? { id: which.sessionId } : which;
+  await unit.db
+    .deleteFrom("sessions")
+    .where((eb) => eb.and(match))
+    .execute();
+  unit.afterCommit(({ realtime }) => realtime.disconnect(which));
+}

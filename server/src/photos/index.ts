@@ -1,3 +1,2 @@
-export function photoPath(photoId: string | null): string | null {
-  return photoId && `/api/photos/${photoId}`;
-}
+export { PHOTO_BODY_LIMIT, preparePhoto } from "./prepare";
+export { discardPhoto, photoPath, storePhoto } from "./storage";

@@ -1,5 +1,10 @@
 import * as z from "zod";
 
+const commaSeparated = z
+  .string()
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+  .default([]);
+
 const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default("127.0.0.1"),
@@ -16,6 +21,15 @@ const settingsSchema = z.object({
   TRUST_PROXY: z.string().default("loopback"),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   WEB_DIR: z.string().optional(),
+  MAP_STYLE_URL: z.url({ protocol: /^https$/, error: "must be an https address" }).optional(),
+  TEST_PURCHASES: z.stringbool().optional(),
+  SIGN_IN_REDIRECTS: commaSeparated,
+  APPLE_CLIENT_IDS: commaSeparated,
+  APPLE_KEYS_URL: z.url().default("https://appleid.apple.com/auth/keys"),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" })
+    .optional(),
+  MAIL_FROM: z.string().optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -30,4 +30,34 @@ export const createAccounts: Step = async (db) => {
     .addColumn("created_at", "bigint", required)
     .execute();
   await db.schema.createIndex("sessions_by_user").on("sessions").column("user_id").execute();
+
+  await db.schema
+    .createTable("credentials")
+    .addColumn("user_id", "text", (column) => childOf("users")(column).primaryKey())
+    .addColumn("password_hash", "text")
+    .addColumn("apple_subject", "text", (column) => column.unique())
+    .execute();
+
+  await db.schema
+    .createTable("one_time_codes")
+    .addColumn("code_hash", "text", primary)
+    .addColumn("purpose", "text", required)
+    .addColumn("user_id", "text", childOf("users"))
+    .addColumn("challenge", "text")
+    .addColumn("expires_at", "bigint", required)
+    .execute();
+  await db.schema.createIndex("codes_by_user").on("one_time_codes").column("user_id").execute();
+
+  await db.schema
+    .createTable("subscriptions")
+    .addColumn("user_id", "text", (column) => childOf("users")(column).primaryKey())
+    .addColumn("source", "text", required)
+    .addColumn("plan", "text")
+    .addColumn("expires_at", "bigint")
+    .execute();
+  await db.schema
+    .createIndex("subscriptions_by_expiry")
+    .on("subscriptions")
+    .column("expires_at")
+    .execute();
 };

@@ -1,1 +1,3 @@
-export type PhotosTables = Record<never, never>;
+export interface PhotosTables {
+  photos: { id: string; bytes: Buffer; createdAt: number };
+}

@@ -1,0 +1,1 @@
+export { endPro, grantPro } from "./subscriptions";
