@@ -1,3 +1,5 @@
+import { chatCopies } from "@/slices/chatCopies";
+import { chatUnsent } from "@/slices/chatUnsent";
 import { queuedWrites } from "@/slices/queuedWrites";
 import { session } from "@/slices/session";
 import { wantedLink } from "@/slices/wantedLink";
@@ -8,6 +10,8 @@ export const reducers = {
   api: apiReducer,
   session: session.reducer,
   offlineCopies: persisted(offlineCopies, { transforms: [boundStoredCopies], throttle: 250 }),
+  chatCopies: persisted(chatCopies, { throttle: 500 }),
+  chatUnsent: persisted(chatUnsent),
   queuedWrites: persisted(queuedWrites),
   wantedLink: persisted(wantedLink),
 };
