@@ -28,6 +28,7 @@ const lightColors = {
   /** The fill of a control that sits on a gradient. */
   glass: "rgba(15, 15, 35, 0.22)",
   badge: "#D92D3A",
+  banner: "#33364D",
   star: "#F59E0B",
   ownBubble: "#0066FF",
   otherBubble: "#F1F5F9",

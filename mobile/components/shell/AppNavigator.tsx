@@ -1,6 +1,8 @@
 import { skipToken } from "@reduxjs/toolkit/query";
 import { Stack } from "expo-router";
 import { useEffect, type ReactNode } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { SyncBanner } from "@/components/sync/SyncBanner";
 import { useAccess } from "@/hooks/useAccess";
 import { watchConnectivity } from "@/services/connectivity";
 import { runLiveSession } from "@/services/liveSession";
@@ -21,10 +23,16 @@ export function AppNavigator({ watchers }: { watchers: ReactNode }): ReactNode {
   return (
     <>
       {access === "ready" && watchers}
-      <Stack
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => <RouteGate name={route.name}>{children}</RouteGate>}
-      />
+      <SyncBanner />
+      {/* Measures the insets afresh, since the banner may have taken the top one. */}
+      <SafeAreaProvider>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => (
+            <RouteGate name={route.name}>{children}</RouteGate>
+          )}
+        />
+      </SafeAreaProvider>
     </>
   );
 }

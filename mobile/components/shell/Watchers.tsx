@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
+import { usePush } from "@/hooks/usePush";
 
 /** Work that runs on every screen once someone is signed in with a finished profile. */
 export function Watchers(): ReactNode {
   // One hook call for each feature.
+  usePush();
   return null;
 }

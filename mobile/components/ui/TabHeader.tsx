@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { NotificationBell } from "@/components/notifications/NotificationBell";
 import { space } from "@/constants/theme";
 import { HeaderFrame, type HeaderProps } from "./HeaderFrame";
 import { Text } from "./Text";
@@ -25,6 +26,7 @@ export function TabHeader({ title, subtitle, actions, children }: HeaderProps): 
           ) : null}
         </View>
         {actions}
+        <NotificationBell />
       </View>
       {children}
     </HeaderFrame>
