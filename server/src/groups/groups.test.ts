@@ -26,7 +26,7 @@ test("the creator owns a new group, whose home area is rounded to about 1 km", a
     memberCount: 1,
     lat: 34.15,
     lng: -118.14,
-    geohash: "9qh4b4",
+    geohash: "9q5fr8",
     unreadCount: 0,
     inviteCode: expect.stringMatching(/^[0-9A-HJKMNP-TV-Z]{8}$/),
   });
