@@ -1,0 +1,2 @@
+export type { Billing, Offer } from "./billing";
+export { localBilling as billing } from "./localBilling";
