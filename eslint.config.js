@@ -1,6 +1,7 @@
 import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
+import reactHooks from "eslint-plugin-react-hooks";
 import typescript from "typescript-eslint";
 
 // A feature may import only those before it, which rules out cycles.
@@ -43,7 +44,7 @@ export default defineConfig(
   js.configs.recommended,
   {
     files: ["mobile/**"],
-    extends: [expo.map((config) => ({ ...config, plugins: withoutTypeScript(config.plugins) }))],
+    extends: [expo.map((config) => ({ ...config, plugins: adaptPlugins(config.plugins) }))],
     rules: {
       ...forbid({ regex: "@paddlerack/server|/server/", message: "The app imports only core." }),
       // tsc checks these, and far faster.
@@ -81,9 +82,14 @@ export default defineConfig(
   featureBoundaries,
 );
 
-/** ESLint refuses a plugin that two presets register. */
-function withoutTypeScript(plugins = {}) {
+/**
+ * ESLint refuses a plugin that two presets register, and Expo's copy of the hooks plugin predates
+ * `useEffectEvent`.
+ */
+function adaptPlugins(plugins = {}) {
   return Object.fromEntries(
-    Object.entries(plugins).filter(([name]) => name !== "@typescript-eslint"),
+    Object.entries(plugins)
+      .filter(([name]) => name !== "@typescript-eslint")
+      .map(([name, plugin]) => [name, name === "react-hooks" ? reactHooks : plugin]),
   );
 }

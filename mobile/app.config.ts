@@ -3,6 +3,7 @@ import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 import { APP_NAME, COMMAND_NAME, LINK_SCHEME } from "../core/src/brand";
 
+const BRAND_COLOR = "#5A67D8";
 const appId = process.env.APP_ID ?? `app.${COMMAND_NAME}`;
 
 const config: ExpoConfig = {
@@ -12,17 +13,28 @@ const config: ExpoConfig = {
   version: "1.0.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
   ios: { bundleIdentifier: appId, usesAppleSignIn: true },
   android: {
     package: appId,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
-  web: { output: "single" },
+  web: { output: "single", favicon: "./assets/favicon.png", themeColor: BRAND_COLOR },
   plugins: [
     "expo-router",
     "expo-font",
     "expo-web-browser",
-    "expo-notifications",
+    ["expo-notifications", { icon: "./assets/splash.png", color: BRAND_COLOR }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 200,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: "#1A1A3E" },
+      },
+    ],
     "expo-apple-authentication",
     "@rnmapbox/maps",
     "@react-native-community/datetimepicker",

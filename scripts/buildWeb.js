@@ -2,7 +2,9 @@ import { readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
+import { buildIconFont } from "./iconFont.js";
 import { EXPO_ENVIRONMENT, run } from "./run.js";
+import { buildServiceWorker } from "./serviceWorker.js";
 
 const OUTPUT = "dist/web";
 // The top level is twenty times slower, for a tenth off the size.
@@ -11,8 +13,9 @@ const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 await rm(OUTPUT, { recursive: true, force: true });
 run(`npx expo export --platform web --output-dir ../${OUTPUT}`, {
   cwd: "mobile",
-  env: EXPO_ENVIRONMENT,
+  env: { ...EXPO_ENVIRONMENT, ICON_FONT: await buildIconFont() },
 });
+await buildServiceWorker(OUTPUT);
 
 // The server sends these copies to browsers that accept them.
 const names = await readdir(OUTPUT, { recursive: true });

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 
-const NOT_SOURCE = /^(node_modules|\.expo|ios|android)$|\.test\.tsx?$/;
+const NOT_SOURCE = /^(node_modules|\.expo|generated|ios|android)$|\.test\.tsx?$/;
 
 function* filesIn(path) {
   if (!statSync(path).isDirectory()) return yield path;

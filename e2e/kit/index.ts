@@ -13,6 +13,8 @@ const PHONE: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   isMobile: true,
+  // A journey that reloads with no server allows them.
+  serviceWorkers: "block",
   locale: "en-US",
   timezoneId: "America/Los_Angeles",
 };

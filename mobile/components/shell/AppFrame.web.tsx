@@ -9,6 +9,11 @@ import { ToastHost } from "./ToastHost";
 /** react-native-web puts its dialogs at 9999. */
 const ABOVE_DIALOGS = { position: "fixed", top: 0, left: 0, right: 0, zIndex: 10_000 } as const;
 
+// It lets the app start with no server. Browsers offer workers only on HTTPS and localhost.
+if (!__DEV__ && "serviceWorker" in navigator) {
+  navigator.serviceWorker.register("/sw.js").catch(console.warn);
+}
+
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
