@@ -72,7 +72,7 @@ export default defineConfig(
   {
     files: ["core/**"],
     ignores: TESTS,
-    rules: forbid({ regex: "^(?!\\.|zod|luxon)", message: "core holds pure rules: no I/O." }),
+    rules: forbid({ regex: "^(?!\\.|zod|luxon|@turf)", message: "core holds pure rules: no I/O." }),
   },
   {
     files: ["server/src/platform/**"],

@@ -1,6 +1,8 @@
 import { chatCopies } from "@/slices/chatCopies";
 import { chatUnsent } from "@/slices/chatUnsent";
 import { queuedWrites } from "@/slices/queuedWrites";
+import { knownCourts } from "@/slices/knownCourts";
+import { searchedPlace } from "@/slices/searchedPlace";
 import { session } from "@/slices/session";
 import { wantedLink } from "@/slices/wantedLink";
 import { apiReducer, boundStoredCopies, offlineCopies } from "./offlineCopies";
@@ -14,4 +16,6 @@ export const reducers = {
   chatUnsent: persisted(chatUnsent),
   queuedWrites: persisted(queuedWrites),
   wantedLink: persisted(wantedLink),
+  knownCourts: persisted(knownCourts, { throttle: 1000 }),
+  searchedPlace: persisted(searchedPlace),
 };

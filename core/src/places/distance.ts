@@ -1,3 +1,5 @@
+import { distance } from "@turf/distance";
+
 export interface Point {
   lat: number;
   lng: number;
@@ -16,10 +18,7 @@ const RADIANS = Math.PI / 180;
 
 /** Along the great circle. */
 export function distanceMeters(from: Point, to: Point): number {
-  const haversine = (degrees: number): number => Math.sin((degrees * RADIANS) / 2) ** 2;
-  const parallels = Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS);
-  const arc = haversine(to.lat - from.lat) + parallels * haversine(to.lng - from.lng);
-  return ((2 * Math.asin(Math.sqrt(Math.min(1, arc)))) / RADIANS) * METERS_PER_DEGREE;
+  return distance([from.lng, from.lat], [to.lng, to.lat], { units: "meters" });
 }
 
 export function wrapLongitude(lng: number): number {
