@@ -1,8 +1,12 @@
 import { chatCopies } from "@/slices/chatCopies";
 import { chatUnsent } from "@/slices/chatUnsent";
 import { queuedWrites } from "@/slices/queuedWrites";
+<<<<<<< Updated upstream
 import { knownCourts } from "@/slices/knownCourts";
 import { searchedPlace } from "@/slices/searchedPlace";
+=======
+import { rosterNews } from "@/slices/rosterNews";
+>>>>>>> Stashed changes
 import { session } from "@/slices/session";
 import { wantedLink } from "@/slices/wantedLink";
 import { apiReducer, boundStoredCopies, offlineCopies } from "./offlineCopies";
@@ -11,6 +15,7 @@ import { persisted } from "./persisted";
 export const reducers = {
   api: apiReducer,
   session: session.reducer,
+  rosterNews: persisted(rosterNews, { throttle: 250 }),
   offlineCopies: persisted(offlineCopies, { transforms: [boundStoredCopies], throttle: 250 }),
   chatCopies: persisted(chatCopies, { throttle: 500 }),
   chatUnsent: persisted(chatUnsent),
