@@ -1,12 +1,9 @@
 import { chatCopies } from "@/slices/chatCopies";
 import { chatUnsent } from "@/slices/chatUnsent";
 import { queuedWrites } from "@/slices/queuedWrites";
-<<<<<<< Updated upstream
 import { knownCourts } from "@/slices/knownCourts";
 import { searchedPlace } from "@/slices/searchedPlace";
-=======
 import { rosterNews } from "@/slices/rosterNews";
->>>>>>> Stashed changes
 import { session } from "@/slices/session";
 import { wantedLink } from "@/slices/wantedLink";
 import { apiReducer, boundStoredCopies, offlineCopies } from "./offlineCopies";
