@@ -19,7 +19,7 @@ export const createCourts: Step = async (db, engine) => {
     .createTable("courts")
     .addColumn("id", "text", primary)
     .addColumn("name", "text", required)
-    .addColumn("search_name", engine === "sqlite" ? "text" : sql`text collate "C"`, required)
+    .addColumn("search_name", "text", required)
     .addColumn("lat", "double precision", checked("lat between -90 and 90"))
     .addColumn("lng", "double precision", checked("lng between -180 and 180"))
     .addColumn("lat_band", "integer", (column) => column.generatedAlwaysAs(band).stored())
@@ -40,6 +40,13 @@ export const createCourts: Step = async (db, engine) => {
     .addColumn("rating_sum", "integer", counter)
     .addColumn("rating_count", "integer", counter)
     .addColumn("created_at", "bigint", required)
+    .execute();
+
+  await db.schema
+    .createTable("court_words")
+    .addColumn("word", engine === "sqlite" ? "text" : sql`text collate "C"`, required)
+    .addColumn("court_id", "text", childOf("courts"))
+    .addPrimaryKeyConstraint("court_words_key", ["word", "court_id"])
     .execute();
 
   await db.schema
@@ -79,7 +86,7 @@ export const createCourts: Step = async (db, engine) => {
 
   const indexes: [string, string, string[]][] = [
     ["courts", "position", ["lat_band", "lng"]],
-    ["courts", "name", ["search_name"]],
+    ["court_words", "court", ["court_id"]],
     ["courts", "submitter", ["submitted_by"]],
     ["reviews", "court", ["court_id", "id"]],
     ["favorites", "court", ["court_id"]],

@@ -57,6 +57,8 @@ export interface CourtTilesTable {
 
 export interface CourtsTables {
   courts: CourtsTable;
+  /** Each word of each `searchName`. */
+  courtWords: { word: string; courtId: string };
   courtTiles: CourtTilesTable;
   reviews: ReviewsTable;
   favorites: { userId: string; courtId: string; createdAt: number };

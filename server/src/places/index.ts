@@ -1,0 +1,3 @@
+export { readingsOf, searchKey } from "./searchKey";
+export { timeZoneAt } from "./timeZone";
+export { nameFit, prominence, searchTowns, townAt, townLabels, type RankedPlace } from "./towns";
