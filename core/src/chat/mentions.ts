@@ -30,3 +30,11 @@ export function replaceMentions(text: string, wording: (userId: string) => strin
 export function spellMentions(text: string, nameOf: (userId: string) => string): string {
   return replaceMentions(text, (userId) => `@${userId === EVERYONE ? EVERYONE : nameOf(userId)}`);
 }
+
+/** The start of a text, cut between mentions and never inside one. */
+export function excerpt(text: string, maxLength: number): string {
+  const units = splitMentions(text).flatMap((part) =>
+    "userId" in part ? mentionOf(part.userId) : [...part.text],
+  );
+  return units.length <= maxLength ? text : `${units.slice(0, maxLength).join("")}…`;
+}

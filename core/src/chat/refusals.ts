@@ -3,5 +3,4 @@ export const chatRefusals = {
   too_many_pins: [409, "This chat has all the pins it can hold. Unpin one first."],
   too_many_blocks: [409, "Your block list is full. Unblock someone first."],
   everyone_needs_admin: [403, "Only admins can mention everyone."],
-  game_not_shared: [409, "That game isn't shared to this group. Ask its host to add the group."],
 } as const;
