@@ -1,2 +1,2 @@
 export { settle } from "./inbox";
-export { notify, retract, type Notice } from "./notify";
+export { notify, retract, withdraw, type Notice } from "./notify";

@@ -60,3 +60,19 @@ export async function notify(unit: Unit, notices: Notice[]): Promise<void> {
 export async function retract({ db }: Unit, topic: string): Promise<void> {
   await db.deleteFrom("notifications").where("topic", "=", topic).execute();
 }
+
+/** Removes some users' notices about a group that they can no longer see. */
+export async function withdraw(
+  { db }: Unit,
+  userIds: string[],
+  { groupId, kinds }: { groupId: string; kinds: NotificationKind[] },
+): Promise<void> {
+  for (const ids of chunks(userIds)) {
+    await db
+      .deleteFrom("notifications")
+      .where("userId", "in", ids)
+      .where("groupId", "=", groupId)
+      .where("kind", "in", kinds)
+      .execute();
+  }
+}
