@@ -106,3 +106,17 @@ test("pins are listed newest first, up to the limit", async () => {
   expect(pins.map((pin) => pin.seq)).toEqual([13, 12, 11, 10, 9, 8, 7, 6, 5, 4]);
   expect([moderates, (await chat.open(olive)).moderates]).toEqual([false, true]);
 });
+
+test("a change to a message with hundreds of replies reaches an open socket whole", async () => {
+  const { chat, dee, val } = await createChat(server);
+  const { seq } = await chat.say(dee, "Roll call");
+  const socket = await chat.listen(val);
+  await Promise.all(
+    Array.from({ length: 250 }, () => chat.send(socket, "Here", { replyToSeq: seq })),
+  );
+
+  await chat.remove(dee, { seq });
+  await socket.flush();
+
+  expect(socket.received("chat.updated")).toHaveLength(251);
+});

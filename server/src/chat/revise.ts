@@ -2,7 +2,6 @@ import { MAX_PINS, type ReactInput } from "@paddlerack/core/chat/inputs";
 import { isSystemLine, withReaction, type ChatMessage } from "@paddlerack/core/chat/message";
 import type { Updateable } from "kysely";
 import { retract } from "../notifications";
-import { chunks } from "../platform/database/chunks";
 import type { MessagesTable } from "../platform/database/tables/chat";
 import { Refusal } from "../platform/refusal";
 import type { Unit } from "../platform/transaction";
@@ -105,9 +104,7 @@ async function revise(
   const changed = await loadMessages(
     messagesOf(db, channelId).where("messages.rev", ">=", rev).orderBy("messages.rev"),
   );
-  unit.afterCommit(({ realtime }) => {
-    for (const batch of chunks(changed)) realtime.emit({ channelId }, "chat.updated", ...batch);
-  });
+  unit.afterCommit(({ realtime }) => realtime.emit({ channelId }, "chat.updated", ...changed));
   return changed[0] as ChatMessage;
 }
 

@@ -1,5 +1,8 @@
 import { roomName, type Room, type ServerEvents } from "@paddlerack/core/socket";
 
+// socket.io's client hangs up on an event with 100 arguments or more.
+const PAYLOADS_PER_EVENT = 64;
+
 /** Every socket is in its user's and its session's audience without joining. */
 export type Audience = Room | { userId: string } | { sessionId: string };
 
@@ -29,8 +32,11 @@ export class Realtime {
     event: Event,
     ...payloads: ServerEvents[Event][]
   ): void {
-    if (payloads.length === 0) return;
-    this.send({ kind: "emit", to: [to].flat().map(audienceName), event, payloads });
+    const names = [to].flat().map(audienceName);
+    for (let start = 0; start < payloads.length; start += PAYLOADS_PER_EVENT) {
+      const some = payloads.slice(start, start + PAYLOADS_PER_EVENT);
+      this.send({ kind: "emit", to: names, event, payloads: some });
+    }
   }
 
   /** Takes one user, or everybody, out of a room at once. They get `room.closed`. */
