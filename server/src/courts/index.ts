@@ -1,1 +1,3 @@
 export { requireVisibleCourt } from "./visibility";
+export { describeReport } from "./import/describeReport";
+export { importCourts } from "./import/importCourts";
