@@ -14,7 +14,13 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: appId, usesAppleSignIn: true },
+  ios: {
+    bundleIdentifier: appId,
+    usesAppleSignIn: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: `${APP_NAME} connects to your club's server when it runs on this network.`,
+    },
+  },
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },

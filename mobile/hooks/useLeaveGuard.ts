@@ -1,12 +1,14 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import { confirm } from "@/lib/prompts";
+import { useUnloadWarning } from "./useUnloadWarning";
 
 /** Asks before unsaved input is lost. Call the returned function before leaving after a save. */
 export function useLeaveGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation();
   const allowed = useRef(false);
 
+  useUnloadWarning(hasChanges);
   usePreventRemove(hasChanges, async ({ data }) => {
     const leave =
       allowed.current ||

@@ -5,6 +5,7 @@ import {
 import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { toast } from "@/lib/toast";
+import { groupBeingRead } from "@/services/chat/conversations";
 import { push } from "@/services/push";
 import { invalidateTags } from "@/slices/api";
 import { useSavePushTokenMutation } from "@/slices/notificationEndpoints";
@@ -32,7 +33,8 @@ export function usePush(): void {
     refreshList();
     const target = notificationPath(notification);
     const isInView = target === path;
-    if (isInView && NOTIFICATION_TOGGLES[notification.kind] === "chat") return;
+    const isChat = NOTIFICATION_TOGGLES[notification.kind] === "chat";
+    if (isChat && notification.groupId === groupBeingRead.get()) return;
     const action =
       target && !isInView ? { label: "Open", onPress: () => open(notification) } : undefined;
     toast.info(notification.title, { detail: notification.body, action });

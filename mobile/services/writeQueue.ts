@@ -20,6 +20,13 @@ interface SubmitOptions {
 }
 
 const REPLAY_RETRY_MS = 10_000;
+/** In characters: two photos, or hundreds of forms. Android can't read back a value over 2 MB. */
+const QUEUE_LIMIT = 1_600_000;
+const QUEUE_FULL: Failure = {
+  code: "too_large",
+  message: "Too much is waiting to sync. Try this again once you're back online.",
+};
+
 let replaying = false;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -39,18 +46,24 @@ export async function submitWrite<Result = unknown>(
   { quiet = [], replaces }: SubmitOptions = {},
 ): Promise<WriteOutcome<Result>> {
   const forgetMended = (): void => void (replaces && store.dispatch(writeRemoved(replaces)));
+  const refuse = (failure: Failure): WriteOutcome<Result> => {
+    if (quiet !== true && !quiet.includes(failure.code)) toast.error(failure.message);
+    return { status: "refused", failure };
+  };
 
   if (online.get() && !nextWaiting()) {
+    const { token } = store.getState().session;
     const { data, error } = await send(write);
     if (!error) {
       forgetMended();
       return { status: "saved", data: data as Result };
     }
-    if (!isUnreachable(error)) {
-      if (quiet !== true && !quiet.includes(error.code)) toast.error(error.message);
-      return { status: "refused", failure: error };
-    }
+    // Queued after a sign-out, it would be sent as whoever signs in next.
+    if (!isUnreachable(error) || token !== store.getState().session.token) return refuse(error);
   }
+  const others = store.getState().queuedWrites.writes.filter(({ id }) => id !== replaces);
+  if (JSON.stringify([...others, write]).length > QUEUE_LIMIT) return refuse(QUEUE_FULL);
+
   forgetMended();
   store.dispatch(writeQueued({ ...write, id: newClientId(), queuedAt: new Date().toISOString() }));
   toast.info("Saved on this device", { detail: "It will sync when you're back online." });

@@ -47,18 +47,27 @@ const fetchJson = fetchBaseQuery({
 });
 
 function toFailure(error: FetchBaseQueryError): Failure {
-  if (error.status === "TIMEOUT_ERROR") return TIMEOUT;
   // What isn't JSON came from a proxy or a Wi-Fi login page, not from our server.
   if (typeof error.status !== "number") return OFFLINE;
-  return error.data === null ? OFFLINE : failureOf(error.data);
+  if (error.data === null) return OFFLINE;
+  const failure = failureOf(error.data);
+  // The server's summary names fields as the API spells them, which means nothing to a player.
+  const problems = failure.code === "invalid_input" ? Object.values(failure.details ?? {}) : [];
+  return problems.length > 0 ? { ...failure, message: problems.join(". ") } : failure;
 }
 
 /** One call to the API. Only the server's own refusal of the current token signs out. */
 export async function sendRequest(args: string | FetchArgs, caller: Caller): Promise<Result> {
   const token = tokenOf(caller);
   const { getState, dispatch, signal = new AbortController().signal } = caller;
-  const { data, error } = await fetchJson(args, { getState, dispatch, signal } as BaseQueryApi, {});
-  const failure = error && toFailure(error);
+  const { data, error, meta } = await fetchJson(
+    args,
+    { getState, dispatch, signal } as BaseQueryApi,
+    {},
+  );
+  // React Native's fetch reports a timeout as a plain abort.
+  const timedOut = meta?.request.signal.aborted && !signal.aborted;
+  const failure = error && (timedOut ? TIMEOUT : toFailure(error));
   if (!signal.aborted) reportContact(!failure || !isUnreachable(failure));
   if (failure?.code === "signed_out" && token && token === tokenOf(caller)) dispatch(signedOut());
   return failure ? { error: failure } : { data };

@@ -2,8 +2,8 @@ import { configureStore } from "@reduxjs/toolkit";
 import { persistStore } from "redux-persist";
 import { tokenStorage } from "@/services/tokenStorage";
 import { api } from "@/slices/api";
-import { signedIn } from "@/slices/session";
-import { offlineCopiesMiddleware } from "./offlineCopies";
+import { signedIn, signedOut } from "@/slices/session";
+import { ACCOUNT_KEY, offlineCopiesMiddleware } from "./offlineCopies";
 import { reducers } from "./reducers";
 import { signOutMiddleware } from "./signOut";
 
@@ -27,5 +27,8 @@ export async function restoreStore(): Promise<void> {
     tokenStorage.read(),
     new Promise<void>((resolve) => persistStore(store, null, resolve)),
   ]);
+  const holdsAccount = store.getState().offlineCopies.copies.some(({ key }) => key === ACCOUNT_KEY);
   if (token) store.dispatch(signedIn(token));
+  // A phone restored from a backup gets the stored data back, but not the token.
+  else if (holdsAccount) store.dispatch(signedOut());
 }

@@ -26,7 +26,7 @@ const MOST_COPIES = 300;
 /** In characters. Android can't read back a stored value of over 2 MB. */
 export const STORED_COPIES_LIMIT = 900_000;
 /** The account is never the copy to make room: no screen opens without it. */
-const ACCOUNT_KEY = "me(undefined)";
+export const ACCOUNT_KEY = "me(undefined)";
 
 const skippedEndpoints = new Set<string>();
 

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Reducer } from "@reduxjs/toolkit";
 import { createMigrate, persistReducer, type PersistConfig } from "redux-persist";
+import { toast } from "@/lib/toast";
 import { signedOut } from "@/slices/session";
 
 /** Raise it, and add a step below, whenever the shape of anything stored changes. */
@@ -20,6 +21,8 @@ export function persisted<State extends object>(
     migrate,
     // By default a slow read counts as an empty one, and is then overwritten.
     timeout: 0,
+    writeFailHandler: () =>
+      toast.error("This device is out of storage, so nothing new is kept for offline use."),
     ...options,
   };
   const reducer: Reducer<State> = (state, action) =>

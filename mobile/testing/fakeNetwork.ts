@@ -1,18 +1,15 @@
-type Listener = (state: { isConnected: boolean; isInternetReachable: boolean }) => void;
+const listeners = new Set<() => void>();
 
-const listeners = new Set<Listener>();
-
-export const fakeNetwork = { up: true };
+export const fakeNetwork = {
+  up: true,
+  announceChange: () => listeners.forEach((listener) => listener()),
+};
 
 export const fakeNetInfo = {
   configure: () => undefined,
-  addEventListener(listener: Listener) {
+  addEventListener(listener: () => void) {
     listeners.add(listener);
-    void fakeNetInfo.refresh();
+    listener();
     return () => listeners.delete(listener);
-  },
-  async refresh() {
-    for (const listener of listeners)
-      listener({ isConnected: true, isInternetReachable: fakeNetwork.up });
   },
 };

@@ -1,7 +1,7 @@
 import { REFUSALS, type RefusalCode } from "@paddlerack/core/refusals";
 import type { ServerEvents } from "@paddlerack/core/socket";
 import { act } from "@testing-library/react-native";
-import { fakeNetInfo, fakeNetwork } from "./fakeNetwork";
+import { fakeNetwork } from "./fakeNetwork";
 import { fakeSocket } from "./fakeSocket";
 
 export interface Call<Body = never> {
@@ -57,15 +57,24 @@ export const server = {
     act(async () => {
       fakeNetwork.up = up;
       if (!up) fakeSocket.drop("transport close");
-      await fakeNetInfo.refresh();
+      fakeNetwork.announceChange();
+      await jest.advanceTimersByTimeAsync(0);
     }),
 
-  async fetch(request: Request) {
+  async fetch(request: Request | string) {
     if (!fakeNetwork.up) throw new TypeError("Network request failed");
+    // Only the health check passes a bare address.
+    if (typeof request === "string") return Response.json({});
     const url = new URL(request.url);
     const text = await request.text();
     const name = `${request.method} ${url.pathname.replace(/^\/api/, "")}`;
-    const result = await answer(name, text ? JSON.parse(text) : undefined, url.searchParams);
+    const result = await Promise.race([
+      answer(name, text ? JSON.parse(text) : undefined, url.searchParams),
+      // Like React Native's fetch, it doesn't say why it was aborted.
+      new Promise((_, reject) =>
+        request.signal.addEventListener("abort", () => reject(new Error("Aborted"))),
+      ),
+    ]);
     return result instanceof Refused
       ? Response.json(result.body, { status: REFUSALS[result.code][0] })
       : Response.json(result ?? {});

@@ -1,5 +1,9 @@
 // Stand-ins for native modules and the network. Everything else in a test is the app's own code.
 import type { ReactNode, Ref } from "react";
+import { Platform } from "react-native";
+
+// Animations jump to their end.
+Object.defineProperty(Platform, "isDisableAnimations", { value: true });
 
 jest.mock("socket.io-client", () => ({ io: () => require("./fakeSocket").fakeSocket }));
 jest.mock("@react-native-community/netinfo", () => require("./fakeNetwork").fakeNetInfo);

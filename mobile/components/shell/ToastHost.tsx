@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { Button, Icon, Text } from "@/components/ui";
@@ -32,14 +32,14 @@ function ToastCard({ type, text1, text2, props, isVisible, hide }: Params): Reac
   return (
     <View role="alert" style={styles.card}>
       <Icon {...LOOKS[type as ToastKind]} size={24} />
-      <View style={styles.words}>
+      <Pressable accessible={false} tabIndex={-1} onPress={() => hide()} style={styles.words}>
         <Text variant="strong">{text1}</Text>
         {text2 ? (
           <Text variant="meta" tone="secondary" numberOfLines={3}>
             {text2}
           </Text>
         ) : null}
-      </View>
+      </Pressable>
       {action && (
         <Button
           small
