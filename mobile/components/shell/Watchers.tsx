@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { ChatWatchers } from "@/components/chat/ChatWatchers";
 import { useLiveGames } from "@/hooks/useLiveGames";
 import { usePush } from "@/hooks/usePush";
 
@@ -7,5 +8,5 @@ export function Watchers(): ReactNode {
   // One hook call for each feature.
   usePush();
   useLiveGames();
-  return null;
+  return <ChatWatchers />;
 }

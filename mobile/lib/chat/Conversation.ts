@@ -29,7 +29,6 @@ export interface ConversationView {
   paging: Paging;
   /** Newest first. */
   pins: ChatMessage[];
-  moderates: boolean;
   firstUnreadSeq: number | null;
   landing: Landing;
 }
@@ -53,7 +52,6 @@ export class Conversation {
   private readonly history: History;
   private readonly changes: PendingChanges;
   private readonly marker: ReadMarker;
-  private moderates: boolean;
   private failure: Failure | undefined;
   private screens = 0;
   private closed = false;
@@ -72,7 +70,6 @@ export class Conversation {
   ) {
     const copy = storage.readCopy();
     const saved = copy?.version === SAVED_VERSION ? copy : undefined;
-    this.moderates = saved?.moderates ?? false;
     this.people = new People(transport, saved?.people);
     this.history = new History(transport, this.people, saved?.timeline);
     this.viewport = new Viewport(this.history, userId, () => this.changed());
@@ -112,6 +109,12 @@ export class Conversation {
   /** The socket is in the room again, having missed who knows what. */
   rejoined(): void {
     if (this.screens > 0 || this.outbox.entries.length > 0) void this.sync();
+  }
+
+  /** Fetches ahead of being opened, if the groups list knows of a message that isn't held. */
+  keepUpWith(latest: ChatMessage | null): void {
+    if (latest && this.screens === 0 && latest.rev > (this.history.timeline?.rev ?? 0))
+      void this.sync();
   }
 
   /** Fetches whatever was missed. A call during a run makes one more run. */
@@ -187,9 +190,8 @@ export class Conversation {
   private async syncUntilQuiet(): Promise<void> {
     do {
       this.syncAgain = false;
-      const { data, error } = await this.history.sync(
-        this.arrivedAt !== null && !this.scrolledBack,
-      );
+      const maySkip = this.screens === 0 || (this.arrivedAt !== null && !this.scrolledBack);
+      const { data, error } = await this.history.sync(maySkip);
       if (this.closed) break;
       this.failure = error;
       if (data) await this.caughtUp(data);
@@ -207,7 +209,6 @@ export class Conversation {
     );
     this.outbox.remove(({ clientId }) => stored.has(clientId));
     void this.people.lookUp(held.flatMap(peopleIn));
-    this.moderates = channel.moderates;
     this.viewport.forgetFailures();
     if (this.marker.seq > (held.at(-1)?.seq ?? 0)) this.marker.rewind(channel.readSeq);
 
@@ -257,7 +258,6 @@ export class Conversation {
       messages: mineAhead ? [...shown.messages, ...mineAhead].map(this.changes.drawOver) : [],
       outgoing: hasNewer ? [] : this.outbox.entries,
       pins: pins?.map(this.changes.drawOver).reverse() ?? [],
-      moderates: this.moderates,
       ...{ hasOlder, hasNewer, paging, firstUnreadSeq, landing },
     };
   }
@@ -273,7 +273,6 @@ export class Conversation {
         timeline,
         people: this.people.only(timeline.messages.flatMap(peopleIn)),
         readSeq: this.marker.seq,
-        moderates: this.moderates,
       });
     }, SAVE_DELAY_MS);
   }

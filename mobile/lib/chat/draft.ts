@@ -58,19 +58,11 @@ function labelFor(
   return label;
 }
 
-/** Completes the mention at the caret, and says where the caret goes. */
-export function completeMention(
-  draft: Draft,
-  caret: number,
-  person: Mentionable,
-): { draft: Draft; caret: number } {
+export function completeMention(draft: Draft, caret: number, person: Mentionable): Draft {
   const label = labelFor(person, draft.mentions);
   const head = `${draft.text.slice(0, caret - (openMention(draft.text, caret)?.length ?? 0))}${label} `;
   const text = head + draft.text.slice(caret).replace(/^ /, "");
-  return {
-    draft: { ...draft, text, mentions: { ...draft.mentions, [label]: person.userId } },
-    caret: head.length,
-  };
+  return { ...draft, text, mentions: { ...draft.mentions, [label]: person.userId } };
 }
 
 /** The text to send. A name typed out in full counts too, when only one member has it. */

@@ -55,7 +55,6 @@ export interface SavedConversation {
   timeline: SavedTimeline;
   people: Directory;
   readSeq: number;
-  moderates: boolean;
 }
 
 /** What the device keeps of one channel. The outbox is apart because it can't be fetched again. */

@@ -1,6 +1,7 @@
 import type { ReadState } from "@paddlerack/core/chat/channel";
-import type { ChatMessage } from "@paddlerack/core/chat/message";
+import { peopleIn, type ChatMessage } from "@paddlerack/core/chat/message";
 import { unreadAfter, type ChatSummary, type LastMessage } from "@paddlerack/core/chat/summary";
+import type { Directory } from "./ports";
 
 /** The summary as it now stands, or `stale` when only the server can tell. */
 export type NextSummary = ChatSummary | "stale";
@@ -8,10 +9,42 @@ export type NextSummary = ChatSummary | "stale";
 interface Viewer {
   userId: string;
   blockedIds: readonly string[];
+  directory: Directory;
+}
+
+function namesIn(
+  message: ChatMessage,
+  known: LastMessage["names"],
+  directory: Directory,
+): LastMessage["names"] {
+  return Object.fromEntries(
+    peopleIn(message).flatMap((id) => {
+      const name = known[id] ?? directory[id]?.displayName;
+      return name === undefined ? [] : [[id, name]];
+    }),
+  );
+}
+
+/** A live message holds only ids. This fills in the names that have been looked up since. */
+export function withNames(summary: ChatSummary, directory: Directory): ChatSummary {
+  const { lastMessage, unreadCount, muted } = summary;
+  if (
+    !lastMessage ||
+    peopleIn(lastMessage).every((id) => id in lastMessage.names || !directory[id])
+  )
+    return summary;
+  return {
+    unreadCount,
+    muted,
+    lastMessage: { ...lastMessage, names: namesIn(lastMessage, lastMessage.names, directory) },
+  };
 }
 
 function asLast(message: ChatMessage, summary: ChatSummary, viewer: Viewer): LastMessage {
-  const last = { ...message, names: summary.lastMessage?.names ?? {} };
+  const last = {
+    ...message,
+    names: namesIn(message, summary.lastMessage?.names ?? {}, viewer.directory),
+  };
   return viewer.blockedIds.includes(message.userId) ? { ...last, text: "", blocked: true } : last;
 }
 

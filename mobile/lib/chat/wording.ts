@@ -1,11 +1,13 @@
 import { splitMentions, spellMentions, type TextPart } from "@paddlerack/core/chat/mentions";
 import type { ChatMessage, Quote } from "@paddlerack/core/chat/message";
+import { foldText } from "@paddlerack/core/fields";
 import type { Directory } from "./ports";
 
 export type NameOf = (userId: string) => string;
 export type RichPart = TextPart | { url: string };
 
 const QUOTE_LENGTH = 200;
+const EXCERPT_LEAD = 30;
 const LINK = /(https?:\/\/[^\s<>"]+)/iu;
 const CLOSING_PUNCTUATION = ".,;:!?'’”…。，]";
 const ONLY_EMOJI = /^(?:\p{Extended_Pictographic}|\p{Emoji_Modifier}|\u200D|\uFE0F| ){1,8}$/u;
@@ -62,4 +64,26 @@ export function isOnlyEmoji(text: string): boolean {
 export function describeTyping(names: readonly string[]): string {
   if (names.length > 2) return "Several people are typing…";
   return `${names.join(" and ")} ${names.length === 1 ? "is" : "are"} typing…`;
+}
+
+/** Splits a search result at its match, which is found as the server finds it, and kept in view. */
+export function excerptAround(
+  text: string,
+  search: string,
+): Record<"before" | "match" | "after", string> {
+  const letters = [...text];
+  const folded = letters.map(foldText);
+  const letterAt = folded.flatMap((piece, index) => Array<number>(piece.length).fill(index));
+  const wanted = foldText(search);
+  const found = wanted ? folded.join("").indexOf(wanted) : -1;
+  if (found < 0) return { before: text, match: "", after: "" };
+
+  const start = letterAt[found] ?? 0;
+  const end = letterAt[found + wanted.length] ?? letters.length;
+  const lead = letters.slice(Math.max(0, start - EXCERPT_LEAD), start).join("");
+  return {
+    before: start > EXCERPT_LEAD ? `…${lead}` : lead,
+    match: letters.slice(start, end).join(""),
+    after: letters.slice(end).join(""),
+  };
 }

@@ -1,0 +1,121 @@
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from "react";
+import type { Conversation, ConversationView } from "@/lib/chat/Conversation";
+import { seqOf, type Row } from "@/lib/chat/rows";
+
+/** This close to the foot, in points, counts as being there. */
+const FOOT_SLACK = 48;
+/** The next page is fetched this many rows before it is needed. */
+const ROWS_AHEAD = 20;
+
+interface ListPosition {
+  atFoot: boolean;
+  listProps: Partial<FlashListProps<Row>> & { ref: RefObject<FlashListRef<Row> | null> };
+}
+
+function indexOfSeq(rows: Row[], seq: number | null): number | undefined {
+  const index = seq === null ? -1 : rows.findIndex((row) => (seqOf(row) ?? 0) >= seq);
+  return index < 0 ? undefined : index;
+}
+
+/**
+ * Keeps the list on the newest message until the reader scrolls back, fetches pages ahead of them
+ * and reports what they have seen. FlashList's own following can't be turned off while newer
+ * pages of history load, and its edge callbacks don't fire again after a short page.
+ */
+export function useListPosition(
+  conversation: Conversation,
+  view: ConversationView,
+  rows: Row[],
+  reading: boolean,
+): ListPosition {
+  const list = useRef<FlashListRef<Row>>(null);
+  const [initialScrollIndex] = useState(() => indexOfSeq(rows, view.landing.seq));
+  const [atFoot, setAtFoot] = useState(initialScrollIndex === undefined);
+  const [loaded, setLoaded] = useState(false);
+  const following = useRef(atFoot);
+  const size = useRef({ offset: 0, content: 0, window: 0 });
+  const landed = useRef(view.landing);
+
+  function setFollowing(value: boolean): void {
+    following.current = value;
+    conversation.scrolledBack = !value;
+    setAtFoot(value);
+  }
+
+  function takeStock(): void {
+    if (!loaded || !list.current) return;
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    if (startIndex < 0) return;
+    if (startIndex < ROWS_AHEAD && !view.paging.older) void conversation.viewport.load("older");
+    if (endIndex >= rows.length - ROWS_AHEAD && !view.paging.newer)
+      void conversation.viewport.load("newer");
+    // The last messages may have no row of their own, if their author is blocked.
+    const seen = following.current ? view.messages.at(-1)?.seq : seqOf(rows[endIndex]);
+    if (reading && seen) conversation.seen(seen);
+  }
+
+  function isAtFoot(): boolean {
+    const { offset, content, window } = size.current;
+    return !view.hasNewer && content > 0 && content - window - offset < FOOT_SLACK;
+  }
+
+  function resized(): void {
+    if (!loaded) return;
+    if (following.current && reading)
+      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    else if (reading) setFollowing(isAtFoot());
+    takeStock();
+  }
+
+  const onRowsChanged = useEffectEvent(takeStock);
+  useEffect(() => onRowsChanged(), [rows]);
+
+  const onShown = useEffectEvent(resized);
+  useEffect(() => onShown(), [loaded, reading]);
+
+  const onLanding = useEffectEvent(() => {
+    const index = indexOfSeq(rows, view.landing.seq);
+    if (index === undefined) {
+      setFollowing(true);
+      list.current?.scrollToEnd({ animated: false });
+    } else {
+      setFollowing(size.current.content <= size.current.window);
+      void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+    }
+  });
+  useEffect(() => {
+    if (landed.current !== view.landing) onLanding();
+    landed.current = view.landing;
+  }, [view.landing]);
+
+  return {
+    atFoot,
+    listProps: {
+      ref: list,
+      initialScrollIndex,
+      onLoad: () => setLoaded(true),
+      onLayout({ nativeEvent }) {
+        size.current.window = nativeEvent.layout.height;
+        resized();
+      },
+      onContentSizeChange(_width, height) {
+        size.current.content = height;
+        resized();
+      },
+      onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        // A screen that is covered has no size in a browser.
+        if (!reading) return;
+        const movedBack = contentOffset.y < size.current.offset;
+        size.current = {
+          offset: contentOffset.y,
+          content: contentSize.height,
+          window: layoutMeasurement.height,
+        };
+        // Growing content also leaves the foot behind, but only the reader moves backward.
+        if (loaded && (movedBack || isAtFoot())) setFollowing(isAtFoot());
+        takeStock();
+      },
+    },
+  };
+}
