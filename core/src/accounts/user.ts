@@ -1,6 +1,8 @@
 import * as z from "zod";
 
 export const DELETED_PLAYER_NAME = "Deleted player";
+/** Stands in until Profile setup gives a name. */
+export const NEW_PLAYER_NAME = "New player";
 
 export const skillLevelSchema = z.enum(["beginner", "intermediate", "advanced", "pro"]);
 export type SkillLevel = z.infer<typeof skillLevelSchema>;

@@ -1,6 +1,1 @@
-import type { ReactNode } from "react";
-import { Screen, TabHeader } from "@/components/ui";
-
-export default function ProfileTab(): ReactNode {
-  return <Screen header={<TabHeader title="Profile" />} />;
-}
+export { ProfileScreen as default } from "@/screens/ProfileScreen";

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { displayNameSchema } from "@paddlerack/core/accounts/profile";
 import { emailSchema, type AppleProof } from "@paddlerack/core/accounts/session";
+import { NEW_PLAYER_NAME } from "@paddlerack/core/accounts/user";
 import { SECOND } from "@paddlerack/core/durations";
 import { createRemoteJWKSet, errors, jwtVerify } from "jose";
 import * as z from "zod";
@@ -8,7 +9,7 @@ import { perContext, type Context } from "../platform/context";
 import { Refusal } from "../platform/refusal";
 import { digest } from "../platform/secrets";
 import type { Unit } from "../platform/transaction";
-import { insertUser, insertUserIfEmailFree, NEW_PLAYER_NAME } from "./users";
+import { insertUser, insertUserIfEmailFree } from "./users";
 
 const ISSUER = "https://appleid.apple.com";
 

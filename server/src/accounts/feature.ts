@@ -1,6 +1,7 @@
 import { HOUR } from "@paddlerack/core/durations";
 import type { Feature } from "../platform/feature";
 import { dropExpiredCodes } from "./codes";
+import { loginPages } from "./login/pages";
 import { profileRoutes, sessionRoutes } from "./routes";
 
 export const accounts: Feature = {
@@ -8,5 +9,6 @@ export const accounts: Feature = {
     sessionRoutes(api, context);
     profileRoutes(api, context);
   },
+  pages: loginPages,
   jobs: [{ name: "code expiry", everyMs: HOUR, run: dropExpiredCodes }],
 };

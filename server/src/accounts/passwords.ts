@@ -1,4 +1,5 @@
 import { hash, verify } from "@node-rs/argon2";
+import { NEW_PLAYER_NAME } from "@paddlerack/core/accounts/user";
 import { HOUR, MINUTE } from "@paddlerack/core/durations";
 import type { Context } from "../platform/context";
 import type { Database } from "../platform/database/tables";
@@ -6,7 +7,7 @@ import type { Limit } from "../platform/limits";
 import { Refusal } from "../platform/refusal";
 import { transact, type Unit } from "../platform/transaction";
 import { issueCode } from "./codes";
-import { insertUserIfEmailFree, lockUser, NEW_PLAYER_NAME } from "./users";
+import { insertUserIfEmailFree, lockUser } from "./users";
 
 // A whole clubhouse may share one address, so the tight limit is on one account from one address.
 // That also keeps a stranger's few guesses from locking its owner out.

@@ -12,9 +12,6 @@ import type { Unit } from "../platform/transaction";
 export type UserRow = Selectable<UsersTable>;
 export type NewUser = Omit<Insertable<UsersTable>, "id" | "createdAt">;
 
-/** Shown until Profile setup gives a name. */
-export const NEW_PLAYER_NAME = "New player";
-
 const signedOut = (): Refusal => new Refusal("signed_out");
 
 export function insertUser({ db, now }: Unit, user: NewUser): Promise<UserRow> {

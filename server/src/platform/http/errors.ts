@@ -3,7 +3,7 @@ import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 import type { Logger } from "pino";
 import { asRefusal, invalidInput, Refusal } from "../refusal";
 
-function refusalFor(error: FastifyError, log: Logger): Refusal {
+export function refusalFor(error: FastifyError, log: Logger): Refusal {
   const { statusCode = 500, message } = error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const problems = error.validation.map((problem) => [
