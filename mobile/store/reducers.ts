@@ -1,3 +1,4 @@
+import { acceptedInvite } from "@/slices/acceptedInvite";
 import { chatCopies } from "@/slices/chatCopies";
 import { chatUnsent } from "@/slices/chatUnsent";
 import { queuedWrites } from "@/slices/queuedWrites";
@@ -17,6 +18,7 @@ export const reducers = {
   chatCopies: persisted(chatCopies, { throttle: 500 }),
   chatUnsent: persisted(chatUnsent),
   queuedWrites: persisted(queuedWrites),
+  acceptedInvite: persisted(acceptedInvite),
   wantedLink: persisted(wantedLink),
   knownCourts: persisted(knownCourts, { throttle: 1000 }),
   searchedPlace: persisted(searchedPlace),

@@ -1,6 +1,1 @@
-import type { ReactNode } from "react";
-import { Screen, TabHeader } from "@/components/ui";
-
-export default function GroupsTab(): ReactNode {
-  return <Screen header={<TabHeader title="Groups" />} />;
-}
+export { GroupsScreen as default } from "@/screens/GroupsScreen";

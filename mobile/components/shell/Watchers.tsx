@@ -1,11 +1,18 @@
 import type { ReactNode } from "react";
+<<<<<<< Updated upstream
 import { ChatWatchers } from "@/components/chat/ChatWatchers";
+=======
+import { useResumeInvite } from "@/hooks/useAcceptInvite";
+import { useLiveGroups } from "@/hooks/useLiveGroups";
+>>>>>>> Stashed changes
 import { useLiveGames } from "@/hooks/useLiveGames";
 import { usePush } from "@/hooks/usePush";
 
 /** Work that runs on every screen once someone is signed in with a finished profile. */
 export function Watchers(): ReactNode {
   // One hook call for each feature.
+  useLiveGroups();
+  useResumeInvite();
   usePush();
   useLiveGames();
   return <ChatWatchers />;

@@ -45,7 +45,7 @@ async function dissolve(unit: Unit, group: GroupRow): Promise<void> {
   closeRooms(unit, group);
   await groupDeleting.raise(unit, { groupId, chatChannelId });
   await unit.db.deleteFrom("groups").where("id", "=", groupId).execute();
-  if (group.photoId) await discardPhoto(unit, group.photoId);
+  await discardPhoto(unit, group.photoId);
 
   const body = "This group was deleted by its owner.";
   const others = memberIds.filter((userId) => userId !== group.ownerId);

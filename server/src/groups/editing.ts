@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { GroupChanges, NewGroup } from "@paddlerack/core/groups/group";
+import { roundToArea } from "@paddlerack/core/groups/homeArea";
+import type { Point } from "@paddlerack/core/places/distance";
 import geohash from "ngeohash";
 import { lockUser } from "../accounts";
 import { discardPhoto, preparePhoto, storePhoto } from "../photos";
@@ -16,10 +18,8 @@ import { groupCreated } from "./signals";
 
 const GEOHASH_LENGTH = 6;
 
-/** Rounded to about 1 km, because the exact spot is often the creator's house. */
-function homeArea(exactLat: number, exactLng: number): Pick<GroupRow, "lat" | "lng" | "geohash"> {
-  const lat = Math.round(exactLat * 100) / 100;
-  const lng = Math.round(exactLng * 100) / 100;
+function homeArea(exact: Point): Pick<GroupRow, "lat" | "lng" | "geohash"> {
+  const { lat, lng } = roundToArea(exact);
   return { lat, lng, geohash: geohash.encode(lat, lng, GEOHASH_LENGTH) };
 }
 
@@ -44,7 +44,7 @@ export async function createGroup(
           description: fields.description ?? "",
           photoId: photo ? await storePhoto(unit, photo) : null,
           visibility: fields.visibility ?? "private",
-          ...homeArea(fields.lat, fields.lng),
+          ...homeArea(fields),
           areaName: fields.areaName ?? "",
           inviteCode: await newInviteCode(unit.db),
           ownerId: userId,
@@ -76,11 +76,11 @@ export async function editGroup(
     await requireAdmin(unit.db, userId, groupId);
     await saveGroup(unit, group, {
       // A moved group loses its old area's name, unless the changes bring a new one.
-      ...(lat !== undefined && lng !== undefined && { ...homeArea(lat, lng), areaName: "" }),
+      ...(lat !== undefined && lng !== undefined && { ...homeArea({ lat, lng }), areaName: "" }),
       ...changes,
       photoId: photo && (await storePhoto(unit, photo)),
     });
-    if (photo !== undefined && group.photoId) await discardPhoto(unit, group.photoId);
+    if (photo !== undefined) await discardPhoto(unit, group.photoId);
     if (changes.visibility === "private") await declineAllRequests(unit, group);
     announceToMembers(unit, group);
   });

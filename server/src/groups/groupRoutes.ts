@@ -1,8 +1,10 @@
-import { idParamsSchema } from "@paddlerack/core/fields";
+import { idParamsSchema, pageSchema } from "@paddlerack/core/fields";
 import {
+  discoverQuerySchema,
   groupChangesSchema,
   groupSchema,
   myGroupsSchema,
+  nearbyGroupSchema,
   newGroupSchema,
 } from "@paddlerack/core/groups/group";
 import { PHOTO_BODY_LIMIT } from "../photos";
@@ -10,6 +12,7 @@ import type { Context } from "../platform/context";
 import type { Api } from "../platform/http/api";
 import { transact } from "../platform/transaction";
 import { deleteGroup } from "./departures";
+import { discoverGroups } from "./discover";
 import { createGroup, editGroup } from "./editing";
 import { readGroup, readMyGroups } from "./views";
 
@@ -31,6 +34,18 @@ export function groupRoutes(api: Api, context: Context): void {
     },
     async ({ session: { userId }, body }) =>
       readGroup(context, userId, await createGroup(context, userId, body)),
+  );
+
+  api.get(
+    "/groups/discover",
+    {
+      schema: {
+        summary: "Public groups near a point, nearest first",
+        querystring: discoverQuerySchema,
+        response: { 200: pageSchema(nearbyGroupSchema) },
+      },
+    },
+    ({ session, query }) => discoverGroups(context.db, session.userId, query),
   );
 
   api.get("/groups/:id", { schema: { summary: "One of my groups", params, response } }, (request) =>
