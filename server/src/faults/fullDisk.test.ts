@@ -37,11 +37,7 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
 
     await server.stop();
     server = await spawnServer(environment);
-    const stored = await db
-      .selectFrom("messages")
-      .select("id")
-      .where("kind", "=", "text")
-      .execute();
+    const stored = await db.selectFrom("messages").select("id").where("kind", "is", null).execute();
     expect(accepted).toBeGreaterThan(0);
     expect(stored).toHaveLength(accepted);
     expect((await sql`pragma integrity_check`.execute(db)).rows).toEqual([

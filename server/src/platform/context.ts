@@ -1,9 +1,10 @@
-import { pino, type Logger } from "pino";
+import type { Logger } from "pino";
 import type { Clock } from "./clock";
 import { openDatabase } from "./database/open";
 import type { Database } from "./database/tables";
 import type { Feature } from "./feature";
 import { Limits } from "./limits";
+import { createLog } from "./log";
 import { Realtime } from "./realtime/realtime";
 import type { Settings } from "./settings";
 import type { Binding } from "./signals";
@@ -24,8 +25,7 @@ export async function openContext(
   clock: Clock,
   features: Feature[],
 ): Promise<Context> {
-  // Standard output is kept for what commands print.
-  const log = pino({ level: settings.LOG_LEVEL, base: null }, process.stderr);
+  const log = createLog(settings);
   const db = await openDatabase(settings, log);
   return {
     db,

@@ -4,14 +4,19 @@ import { CamelCasePlugin, Kysely, Migrator } from "kysely";
 import type { Logger } from "pino";
 import type { Settings } from "../settings";
 import { migrations } from "./migrations";
+import type { Engine } from "./migrations/step";
 import { postgresDialect } from "./postgres";
 import { sqliteDialect } from "./sqlite";
 import type { Database } from "./tables";
 
-type Location = Pick<Settings, "DATA_DIR" | "DATABASE_URL">;
+export type Location = Pick<Settings, "DATA_DIR" | "DATABASE_URL">;
 
 export function sqliteFile({ DATA_DIR }: Location): string {
   return join(DATA_DIR, "paddlerack.db");
+}
+
+export function engineOf({ DATABASE_URL }: Location): Engine {
+  return DATABASE_URL ? "postgres" : "sqlite";
 }
 
 /** Connects and migrates. Names are camelCase in code and snake_case in the database. */
@@ -22,7 +27,7 @@ export async function openDatabase(location: Location, log: Logger): Promise<Dat
     dialect: url ? postgresDialect(url, log) : sqliteDialect(sqliteFile(location)),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  const provider = { getMigrations: async () => migrations(url ? "postgres" : "sqlite") };
+  const provider = { getMigrations: async () => migrations(engineOf(location)) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (!error) return db;
   await db.destroy();

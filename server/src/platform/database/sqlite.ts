@@ -1,3 +1,4 @@
+import { APP_NAME } from "@paddlerack/core/brand";
 import Sqlite from "better-sqlite3";
 import {
   CompiledQuery,
@@ -12,16 +13,31 @@ import {
 import { LRUCache } from "lru-cache";
 
 type Row = Record<string, unknown>;
+type OpenFile = SqliteDatabase & { inTransaction: boolean };
 
 export function sqliteDialect(file: string): Dialect {
-  const config = { database: openFile(file) };
-  return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new WriteLockingDriver(config),
+  const database = openFile(file);
+  return Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new Driver(database),
     createAdapter: () => new TransactionalAdapter(),
   });
 }
 
-function openFile(file: string): SqliteDatabase {
+/** Writes one moment of a database that may be in use to a new file. */
+export function snapshotSqlite(file: string, copy: string): void {
+  const database = new Sqlite(file, { fileMustExist: true });
+  try {
+    const migrated = database.prepare(
+      "select 1 from sqlite_master where name = 'kysely_migration'",
+    );
+    if (!migrated.get()) throw new Error(`${file} is not a ${APP_NAME} database.`);
+    database.prepare("vacuum into ?").run(copy);
+  } finally {
+    database.close();
+  }
+}
+
+function openFile(file: string): OpenFile {
   const database = new Sqlite(file, { timeout: 10_000 });
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
@@ -30,7 +46,13 @@ function openFile(file: string): SqliteDatabase {
     max: 1000,
     memoMethod: (sql) => withBooleans(database.prepare(sql)),
   });
-  return { prepare: (sql) => statements.memo(sql), close: () => database.close() };
+  return {
+    prepare: (sql) => statements.memo(sql),
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+  };
 }
 
 /** SQLite has no booleans, so they are converted in and, for columns declared so, out. */
@@ -54,8 +76,17 @@ function withBooleans(statement: Sqlite.Statement<unknown[], Row>): SqliteStatem
   };
 }
 
-/** A plain BEGIN fails at once, not after the busy timeout, if another process writes first. */
-class WriteLockingDriver extends SqliteDriver {
+class Driver extends SqliteDriver {
+  constructor(private readonly database: OpenFile) {
+    super({ database });
+  }
+
+  /** A commit that meets a full disk rolls itself back. Doing so again would hide its error. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
+  }
+
+  /** A plain BEGIN fails at once, not after the busy timeout, if another process writes first. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw("begin immediate"));
   }
