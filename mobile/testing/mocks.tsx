@@ -20,6 +20,9 @@ jest.mock("react-native-keyboard-controller", () =>
 jest.mock("react-native-gesture-handler", () => ({
   GestureHandlerRootView: require("react-native").View,
 }));
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => "Swipeable");
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 jest.mock("@expo/vector-icons/Ionicons", () => "Icon");
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),

@@ -54,12 +54,10 @@ export const Composer = memo(function Composer({
   const kept =
     useAppSelector((state) => state.chatUnsent.channels[channelId]?.draft) ?? EMPTY_DRAFT;
   const [editing, setEditing] = useState<{ message: ChatMessage; draft: Draft } | null>(null);
-  /** Counted from the end of the text, where typing leaves it unchanged. */
-  const [afterCaret, setAfterCaret] = useState(0);
+  const [caret, setCaret] = useState(Infinity);
   const [pickingGame, setPickingGame] = useState(false);
 
   const draft = editing?.draft ?? kept;
-  const caret = Math.max(0, draft.text.length - afterCaret);
   const suggestions = suggestMentions(draft.text, caret, mentionable);
   const text = encodeDraft(draft, mentionable);
   const room = MAX_MESSAGE_LENGTH - messageLength(text);
@@ -84,7 +82,9 @@ export const Composer = memo(function Composer({
   }));
 
   function mention(person: Mentionable): void {
-    write(completeMention(draft, caret, person));
+    const completed = completeMention(draft, caret, person);
+    write(completed);
+    setCaret(caret + completed.text.length - draft.text.length);
     input.current?.focus();
   }
 
@@ -151,9 +151,7 @@ export const Composer = memo(function Composer({
             write({ ...draft, text: typed });
             if (!editing && typed) conversation.typists.announce();
           }}
-          onSelectionChange={({ nativeEvent }) =>
-            setAfterCaret(Math.max(0, draft.text.length - nativeEvent.selection.end))
-          }
+          onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
           onEnter={() => (suggestions[0] ? mention(suggestions[0]) : void submit())}
         />
         <IconButton

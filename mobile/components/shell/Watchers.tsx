@@ -1,10 +1,7 @@
 import type { ReactNode } from "react";
-<<<<<<< Updated upstream
 import { ChatWatchers } from "@/components/chat/ChatWatchers";
-=======
 import { useResumeInvite } from "@/hooks/useAcceptInvite";
 import { useLiveGroups } from "@/hooks/useLiveGroups";
->>>>>>> Stashed changes
 import { useLiveGames } from "@/hooks/useLiveGames";
 import { usePush } from "@/hooks/usePush";
 

@@ -213,6 +213,8 @@ export class Conversation {
     if (this.marker.seq > (held.at(-1)?.seq ?? 0)) this.marker.rewind(channel.readSeq);
 
     const readSeq = Math.max(this.arrivedAt ?? Infinity, channel.readSeq);
+    // The line was drawn from the device's copy, and another device has read further.
+    if (readSeq > (this.arrivedAt ?? Infinity)) this.viewport.firstUnreadSeq = null;
     if (readSeq < channel.lastSeq) {
       await this.viewport.fetchAround(readSeq + 1);
       if (this.screens > 0) this.viewport.markUnread(readSeq, !this.scrolledBack);

@@ -1,4 +1,9 @@
-import { splitMentions, spellMentions, type TextPart } from "@paddlerack/core/chat/mentions";
+import {
+  excerpt,
+  splitMentions,
+  spellMentions,
+  type TextPart,
+} from "@paddlerack/core/chat/mentions";
 import type { ChatMessage, Quote } from "@paddlerack/core/chat/message";
 import { foldText } from "@paddlerack/core/fields";
 import type { Directory } from "./ports";
@@ -28,11 +33,7 @@ export function previewOf(message: Omit<Quote, "seq">, nameOf: NameOf): string {
 
 /** Stands in for the server's quote while a reply is being written and sent. */
 export function quoteOf({ seq, userId, text, kind }: ChatMessage): Quote {
-  const start = [...text]
-    .slice(0, QUOTE_LENGTH)
-    .join("")
-    .replace(/<@?[\w-]*$/, "");
-  return { seq, userId, kind, text: start };
+  return { seq, userId, kind, text: excerpt(text, QUOTE_LENGTH) };
 }
 
 /** A link without the punctuation of the sentence around it. */

@@ -23,6 +23,8 @@ onServerEvent("chat.message", (message) => {
   const conversation = conversations.get(message.channelId);
   conversation?.typists.stopped(message.userId);
   conversation?.receive(message);
+  // Writing, on any of my devices, reads all that came before.
+  if (message.userId === conversation?.userId && !message.kind) conversation.readUpTo(message.seq);
 });
 
 onServerEvent("chat.updated", (message) => conversations.get(message.channelId)?.receive(message));

@@ -1,0 +1,92 @@
+import type { Route } from "@playwright/test";
+import { createChat } from "../server/src/testing/chatClub";
+import { expect, test } from "./kit";
+import { bubble, button, fillChat } from "./kit/chat";
+
+test("opens at the news, holds the reader's place and reaches any old message", async ({
+  server,
+  openPhone,
+}) => {
+  const { chat, olive, dee, val } = await createChat(server);
+  const old = await chat.say(olive, "The Café has the key");
+  await fillChat(server, chat.channelId, [olive, dee], 400);
+  await chat.read(val, { seq: old.seq + 200 });
+  const phone = await openPhone(val, `/groups/${chat.group.id}`);
+
+  await expect(phone.getByRole("heading", { name: "New messages" })).toBeInViewport();
+  await expect(bubble(phone, "Note 201")).toBeInViewport();
+  const jump = phone.getByRole("button", { name: /^Jump to latest/ });
+  await expect(jump).toHaveAccessibleName(/, 1\d\d unread/);
+  const [place, count] = [
+    await bubble(phone, "Note 201").boundingBox(),
+    await jump.getAttribute("aria-label"),
+  ];
+  await chat.say(dee, "Still true?", { replyToSeq: old.seq });
+  await expect(jump).not.toHaveAccessibleName(count!);
+  expect(await bubble(phone, "Note 201").boundingBox()).toEqual(place);
+
+  await jump.click();
+  await expect(bubble(phone, "Still true?")).toBeInViewport();
+  await expect.poll(async () => (await chat.summary(val))?.unreadCount).toBe(0);
+  await chat.say(olive, "Following along");
+  await expect(bubble(phone, "Following along")).toBeInViewport({ ratio: 1 });
+
+  await phone.getByRole("button", { name: /^Go to the quoted message/ }).click();
+  await expect(bubble(phone, "Note 1")).toBeInViewport();
+  await jump.click();
+  await button(phone, "Chat options").click();
+  await button(phone, "Search messages").click();
+  await phone.getByRole("textbox", { name: "Search messages" }).fill("CAFE");
+  await phone.getByRole("dialog").getByText("The Café has the key").click();
+  await expect(bubble(phone, "The Café has the key")).toBeInViewport();
+});
+
+test("scrolling back through 5,000 messages mounts few rows and never jumps", async ({
+  server,
+  openPhone,
+}) => {
+  const { chat, olive, dee, val } = await createChat(server);
+  await fillChat(server, chat.channelId, [olive, dee, val], 5000);
+  await chat.read(val, { seq: 5002 });
+  const phone = await openPhone(val, `/groups/${chat.group.id}`);
+  await expect(bubble(phone, "Note 5000")).toBeInViewport();
+
+  // Each page is held back until the reader has stopped at the top, where a jump would show most.
+  const held: Route[] = [];
+  await phone.route(/messages\?before=/, (route) => void held.push(route));
+  const list = phone.getByTestId("chat-list");
+  const survey = () =>
+    list.evaluate(async (scroller) => {
+      for (let frames = 0; frames < 2; frames++) await new Promise(requestAnimationFrame);
+      const rows = [...scroller.querySelectorAll<HTMLElement>("[data-testid=chat-row]")];
+      const tops = rows.map(
+        (row) =>
+          [/Note \d+/.exec(row.innerText)?.[0], Math.round(row.getBoundingClientRect().y)] as const,
+      );
+      return {
+        mounted: rows.length,
+        offset: scroller.scrollTop,
+        tops: tops.filter(([, y]) => y > 200 && y < 600).sort((a, b) => a[1] - b[1]),
+      };
+    });
+
+  let mostMounted = 0;
+  while (!(await phone.getByText("The start of Dawn Dinkers").count())) {
+    await expect(async () => {
+      await list.evaluate((scroller) => (scroller.scrollTop = 0));
+      expect((await survey()).offset).toBe(0);
+      expect(held).toHaveLength(1);
+    }).toPass({ intervals: [20], timeout: 15_000 });
+    const before = await survey();
+    await held.pop()!.continue();
+    await expect.poll(async () => (await survey()).offset, { intervals: [20] }).toBeGreaterThan(0);
+    const after = await survey();
+    expect(before.tops.length).toBeGreaterThan(3);
+    expect(after.tops).toEqual(before.tops);
+    mostMounted = Math.max(mostMounted, before.mounted, after.mounted);
+  }
+  console.log(mostMounted);
+  expect(mostMounted).toBeLessThan(80);
+  await list.evaluate((scroller) => (scroller.scrollTop = 0));
+  await expect(bubble(phone, "Note 1")).toBeInViewport();
+});
