@@ -1,32 +1,36 @@
-import type { Database } from "../platform/database/tables";
+import { expressionBuilder, type Expression, type SqlBool } from "kysely";
+import type { Database, Tables } from "../platform/database/tables";
 import type { EventsTable } from "../platform/database/tables/events";
 import { notFound, Refusal } from "../platform/refusal";
 
 /** A game's hosts see it, and so do its groups' members or, with a private link, anybody. */
+export function visibleTo(userId: string): Expression<SqlBool> {
+  const eb = expressionBuilder<Tables, "events">();
+  const hosting = eb
+    .selectFrom("eventHosts")
+    .select("eventId")
+    .whereRef("eventId", "=", "events.id")
+    .where("userId", "=", userId);
+  const membership = eb
+    .selectFrom("eventGroups")
+    .innerJoin("memberships", "memberships.groupId", "eventGroups.groupId")
+    .select("eventId")
+    .whereRef("eventId", "=", "events.id")
+    .where("userId", "=", userId)
+    .where("state", "=", "active");
+  return eb.or([eb("events.visibility", "=", "link"), eb.exists(hosting), eb.exists(membership)]);
+}
+
 export function requireVisibleEvent(
   db: Database,
   userId: string,
   eventId: string,
 ): Promise<EventsTable> {
-  const hosting = db
-    .selectFrom("eventHosts")
-    .select("eventId")
-    .where("eventId", "=", eventId)
-    .where("userId", "=", userId);
-  const membership = db
-    .selectFrom("eventGroups")
-    .innerJoin("memberships", "memberships.groupId", "eventGroups.groupId")
-    .select("eventId")
-    .where("eventId", "=", eventId)
-    .where("userId", "=", userId)
-    .where("state", "=", "active");
   return db
     .selectFrom("events")
     .selectAll()
     .where("id", "=", eventId)
-    .where((eb) =>
-      eb.or([eb("visibility", "=", "link"), eb.exists(hosting), eb.exists(membership)]),
-    )
+    .where(visibleTo(userId))
     .executeTakeFirstOrThrow(notFound);
 }
 

@@ -6,6 +6,7 @@ import type { SelectQueryBuilder } from "kysely";
 import { requireMember } from "../groups";
 import type { Context } from "../platform/context";
 import type { Database } from "../platform/database/tables";
+import { visibleTo } from "./access";
 import { viewGames } from "./summaries";
 
 interface Slot {
@@ -36,15 +37,18 @@ function personalSources(db: Database, userId: string): Source[] {
         .where("entryId", "=", userId);
       return eb.not(eb.exists(answer));
     });
-  return [
-    db.selectFrom("eventHosts").select(SLOT).where("userId", "=", userId),
-    db
-      .selectFrom("rsvps")
-      .select(SLOT)
-      .where("userId", "=", userId)
-      .where("state", "!=", "notGoing"),
-    unanswered,
-  ] as Source[];
+  // A past roster keeps those who have since left the group, but they can no longer open it.
+  const playing = db
+    .selectFrom("rsvps")
+    .select(SLOT)
+    .where("userId", "=", userId)
+    .where("state", "!=", "notGoing")
+    .where((eb) => {
+      const game = eb.selectFrom("events").select("id").whereRef("id", "=", "rsvps.eventId");
+      return eb.exists(game.where(visibleTo(userId)));
+    });
+  const hosting = db.selectFrom("eventHosts").select(SLOT).where("userId", "=", userId);
+  return [hosting, playing, unanswered] as Source[];
 }
 
 function endOf(bound: string): number {

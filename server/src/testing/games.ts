@@ -8,6 +8,7 @@ import type {
 } from "@paddlerack/core/notifications/notification";
 import type { Page } from "@paddlerack/core/fields";
 import type { ApiClient } from "./client";
+import type { TestServer } from "./testServer";
 
 export function gameForm(fields: Partial<NewEventInput> = {}): NewEventInput {
   return {
@@ -62,4 +63,11 @@ export async function calendarOf(viewer: ApiClient, query = ""): Promise<EventSu
 export async function noticesOf(user: ApiClient, kind: NotificationKind): Promise<Notification[]> {
   const { items } = await user.get<NotificationPage>("/notifications");
   return items.filter((item) => item.kind === kind);
+}
+
+/** Two SQLite handles in one thread would block each other, so there one server races itself. */
+export async function raceJobs(server: TestServer, twin: TestServer): Promise<void> {
+  const rival = server.environment.DATABASE_URL ? twin : server;
+  await Promise.all([server.runJobs(), rival.runJobs()]);
+  await twin.runJobs();
 }
