@@ -8,7 +8,7 @@ export const CODE_LENGTH = 8;
 const SEPARATOR = String.raw`[\s\p{Pd}\p{Cf}\u2212_]`;
 const DASH = String.raw`[\p{Pd}\u2212]`;
 const CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
-const CODE_IN_LINK = new RegExp(`/join/([A-Z0-9]{4}${DASH}?[A-Z0-9]{4})(?![A-Z0-9])`, "gu");
+const CODE_IN_LINK = new RegExp(`/JOIN/([A-Z0-9]{4}${DASH}?[A-Z0-9]{4})(?![A-Z0-9])`, "gu");
 const CODE_AFTER_LABEL = new RegExp(
   `CODE(?: IS)?[:\\s]+([A-Z0-9]{4}${SEPARATOR}?[A-Z0-9]{4})(?![A-Z0-9])`,
   "gu",

@@ -41,13 +41,13 @@ test("only admins see the code", async () => {
 });
 
 test.each([
-  [{ name: "ab" }, "name"],
-  [{ name: "x".repeat(51) }, "name"],
-  [{ name: "a\u0000b" }, "name"],
-  [{ description: "x".repeat(1001) }, "description"],
-  [{ lat: 91 }, "lat"],
-  [{ visibility: "secret" }, "visibility"],
-])("refuses %o and names the field", async (fields, field) => {
+  ["name", { name: "ab" }],
+  ["name", { name: "x".repeat(51) }],
+  ["name", { name: "a\u0000b" }],
+  ["description", { description: "x".repeat(1001) }],
+  ["lat", { lat: 91 }],
+  ["visibility", { visibility: "secret" }],
+])("refuses a bad %s, and names the field", async (field, fields) => {
   const owner = await server.player("Olive");
   const answer = await owner.call("POST", "/groups", { name: "Fine", lat: 0, lng: 0, ...fields });
   expect(answer).toMatchObject({ status: 400, body: { details: { [field]: expect.any(String) } } });
