@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 const MAX_BATCH = 250;
+const MAX_GATHER_MS = 20;
 
 interface Waiter<Item, Result> {
   item: Item;
@@ -9,7 +10,21 @@ interface Waiter<Item, Result> {
 }
 
 /**
- * Group commit. An item runs in the next turn of the event loop when its key is idle; items that
+ * Waits for a turn of the event loop that brings nothing new. SQLite never yields, and Node accepts
+ * one connection a turn, so without this a crowd that has just connected would go one at a time.
+ */
+async function gather(queue: unknown[]): Promise<void> {
+  const deadline = performance.now() + MAX_GATHER_MS;
+  let seen = 0;
+  await nextTurn();
+  while (queue.length > seen && queue.length < MAX_BATCH && performance.now() < deadline) {
+    seen = queue.length;
+    await nextTurn();
+  }
+}
+
+/**
+ * Group commit. When its key is idle, an item runs as soon as no more are arriving; items that
  * arrive while it is busy run together next, in order. `run` gives one outcome for each item,
  * where an Error refuses that item alone.
  */
@@ -20,8 +35,7 @@ export function createBatcher<Item, Result>(
 
   async function drain(key: string, queue: Waiter<Item, Result>[]): Promise<void> {
     while (queue.length > 0) {
-      // SQLite never yields, so without this pause no batch would form.
-      await nextTurn();
+      await gather(queue);
       const batch = queue.splice(0, MAX_BATCH);
       try {
         const items = batch.map((waiter) => waiter.item);
