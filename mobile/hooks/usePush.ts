@@ -6,6 +6,7 @@ import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { toast } from "@/lib/toast";
 import { groupBeingRead } from "@/services/chat/conversations";
+import { claimReminder } from "@/services/events/reminders";
 import { push } from "@/services/push";
 import { invalidateTags } from "@/slices/api";
 import { useSavePushTokenMutation } from "@/slices/notificationEndpoints";
@@ -31,6 +32,8 @@ export function usePush(): void {
 
   const show = useEffectEvent((notification: Notification) => {
     refreshList();
+    const { kind, eventId } = notification;
+    if (kind === "reminder" && eventId && !claimReminder(eventId)) return;
     const target = notificationPath(notification);
     const isInView = target === path;
     const isChat = NOTIFICATION_TOGGLES[notification.kind] === "chat";

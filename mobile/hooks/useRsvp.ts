@@ -1,10 +1,9 @@
-import { formatDupr } from "@paddlerack/core/accounts/dupr";
 import type { EventSummary, RsvpResult } from "@paddlerack/core/events/event";
 import { router } from "expo-router";
 import { useState } from "react";
 import { announce } from "@/lib/announce";
 import { holdsPlace } from "@/lib/events/standing";
-import { counted, duprRange } from "@/lib/events/wording";
+import { counted, duprVerdict } from "@/lib/events/wording";
 import { failureOf, type Failure } from "@/lib/failure";
 import { haptics } from "@/lib/haptics";
 import { confirm } from "@/lib/prompts";
@@ -88,18 +87,18 @@ async function reportAnswer(
 async function explainDupr(game: EventSummary, { code, details }: Failure): Promise<void> {
   if (code !== "dupr_missing" && code !== "dupr_out_of_range") return;
   haptics.error();
-  const needs = `This game is for ${duprRange({ ...game, ...details })}.`;
+  const dupr = typeof details?.dupr === "number" ? details.dupr : null;
+  const message = duprVerdict({ ...game, ...details }, dupr);
   const question =
     code === "dupr_missing"
       ? {
           title: "This game needs a DUPR",
-          message: `${needs} You haven't added a rating yet.`,
           confirmLabel: "Add your DUPR in Profile",
         }
       : {
           title: "Your DUPR is outside the range",
-          message: `${needs} Yours is ${formatDupr(Number(details?.dupr))}.`,
           confirmLabel: "Update my DUPR",
         };
-  if (await confirm({ ...question, cancelLabel: "Not now" })) router.push("/profile/edit");
+  if (await confirm({ ...question, message, cancelLabel: "Not now" }))
+    router.push("/profile/edit?focus=dupr");
 }

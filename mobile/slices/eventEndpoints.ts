@@ -9,7 +9,7 @@ import type {
 import type { SeriesPreview, SeriesPreviewQuery } from "@paddlerack/core/events/forms";
 import type { Answer, HistoryItem, HostAddition, NewGuest } from "@paddlerack/core/events/rsvp";
 import type { Page } from "@paddlerack/core/fields";
-import type { Dispatch, UnknownAction } from "@reduxjs/toolkit";
+import type { ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
 import { noteServerTime, serverNow } from "@/services/events/serverClock";
 import { skipOfflineCopy } from "@/store/offlineCopies";
 import { api, type Tag } from "./api";
@@ -35,31 +35,27 @@ const cursorPaging = {
   getNextPageParam: (page: Page<unknown>): string | null => page.cursor,
 };
 
+type CacheState = { api: ReturnType<typeof api.reducer> };
+type Thunk = ThunkAction<void, CacheState, undefined, UnknownAction>;
+
 interface Lifecycle<Data> {
-  dispatch: Dispatch;
+  dispatch: ThunkDispatch<CacheState, undefined, UnknownAction>;
   queryFulfilled: Promise<{ data: Data }>;
 }
 
 /** Dispatches what follows from a call's answer. Its failure is reported elsewhere. */
-function whenAnswered<Data>(actionFor: (data: Data) => UnknownAction) {
+function whenAnswered<Data>(actionFor: (data: Data) => UnknownAction | Thunk) {
   return async (_arg: unknown, { dispatch, queryFulfilled }: Lifecycle<Data>): Promise<void> => {
     const answer = await queryFulfilled.catch(() => null);
     if (answer) dispatch(actionFor(answer.data));
   };
 }
 
-const hearGame = whenAnswered((game: EventSummary) => snapshotsHeard([game]));
-
-/** A roster write answers with the whole game, which replaces an older copy at once. */
-async function hearWrittenGame(_arg: unknown, lifecycle: Lifecycle<EventDetail>): Promise<void> {
-  const game = (await lifecycle.queryFulfilled.catch(() => null))?.data;
-  if (!game) return;
-  lifecycle.dispatch(snapshotsHeard([game]));
-  const replace = gameQueries.util.updateQueryData("game", game.id, (held) =>
-    game.version > held.version ? game : undefined,
-  );
-  lifecycle.dispatch(replace as unknown as UnknownAction);
+function newerOf(held: EventDetail, arrived: EventDetail): EventDetail {
+  return arrived.version >= held.version ? arrived : held;
 }
+
+const hearGame = whenAnswered((game: EventSummary) => snapshotsHeard([game]));
 
 export const gameQueries = api
   .enhanceEndpoints({ addTagTypes: ["Event", "Calendar", "Unanswered"] })
@@ -72,7 +68,7 @@ export const gameQueries = api
           return game;
         },
         // A slow fetch may land after the answer to a later write.
-        merge: (held, fetched) => (fetched.version >= held.version ? fetched : undefined),
+        merge: newerOf,
         providesTags: gameTag,
         onQueryStarted: hearGame,
       }),
@@ -127,6 +123,20 @@ export const gameQueries = api
   });
 
 skipOfflineCopy("pastGames", "rosterHistory", "unansweredMembers", "seriesPreview");
+
+/** Takes in the game that a write answered with, unless a newer copy is held. */
+export function gameReceived(game: EventDetail): Thunk {
+  return (dispatch, getState) => {
+    const { endpoints, util } = gameQueries;
+    const held = endpoints.game.select(game.id)(getState()).data;
+    dispatch(snapshotsHeard([game]));
+    // Patching, unlike an upsert, lets a fetch that is under way still land.
+    if (held) dispatch(util.updateQueryData("game", game.id, () => newerOf(held, game)));
+    else dispatch(util.upsertQueryEntries([{ endpointName: "game", arg: game.id, value: game }]));
+  };
+}
+
+const hearWrittenGame = whenAnswered(gameReceived);
 
 interface Entry {
   id: string;

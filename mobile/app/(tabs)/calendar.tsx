@@ -1,6 +1,1 @@
-import type { ReactNode } from "react";
-import { Screen, TabHeader } from "@/components/ui";
-
-export default function CalendarTab(): ReactNode {
-  return <Screen header={<TabHeader title="Calendar" />} />;
-}
+export { CalendarScreen as default } from "@/screens/CalendarScreen";

@@ -2,7 +2,9 @@ import type { ReactNode } from "react";
 import { ChatWatchers } from "@/components/chat/ChatWatchers";
 import { useResumeInvite } from "@/hooks/useAcceptInvite";
 import { useLiveGroups } from "@/hooks/useLiveGroups";
+import { useGameReminders } from "@/hooks/useGameReminders";
 import { useLiveGames } from "@/hooks/useLiveGames";
+import { useSavedRosters } from "@/hooks/useSavedRosters";
 import { usePush } from "@/hooks/usePush";
 
 /** Work that runs on every screen once someone is signed in with a finished profile. */
@@ -12,5 +14,7 @@ export function Watchers(): ReactNode {
   useResumeInvite();
   usePush();
   useLiveGames();
+  useGameReminders();
+  useSavedRosters();
   return <ChatWatchers />;
 }

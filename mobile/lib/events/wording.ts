@@ -7,7 +7,7 @@ import { timeRange } from "./when";
 type Capacity = Pick<EventSummary, "going" | "waitlist" | "playerLimit">;
 
 const PLAYERS_PER_COURT = 4;
-const ORDINALS = ["", "second", "third", "fourth", "fifth", "sixth", "seventh", "eighth"];
+const NEXT_COURT = ["a", "a second", "a third", "a fourth", "a fifth", "a sixth"];
 
 export const RULE_NAMES: Record<SeriesRule, string> = {
   weekly: "Weekly",
@@ -38,9 +38,7 @@ export function courtsLine({ going, playerLimit }: Capacity): string | null {
   if (going + needed > playerLimit) {
     return `${going} going: ${counted(full, "court")}, with ${spare} rotating in`;
   }
-  const court =
-    full === 0 ? "a court" : ORDINALS[full] ? `a ${ORDINALS[full]} court` : `court ${full + 1}`;
-  return `${going} going: ${needed} more fills ${court.replace("a eighth", "an eighth")}`;
+  return `${going} going: ${needed} more fills ${NEXT_COURT[full] ?? "another"} court`;
 }
 
 /** "DUPR 3.000–4.000", or null for a game open to all. */
@@ -53,9 +51,27 @@ export function duprRange({
   return `DUPR ${formatDupr(duprMin)}–${formatDupr(duprMax)}`;
 }
 
+/** Why a rating doesn't get a spot: the range, and the rating beside it. */
+export function duprVerdict(game: Parameters<typeof duprRange>[0], dupr: number | null): string {
+  const mine = dupr === null ? "You haven't added a rating yet." : `Yours is ${formatDupr(dupr)}.`;
+  return `This game is for ${duprRange(game)}. ${mine}`;
+}
+
 export function guestLine({ userId, guestOf }: RosterEntry): string | null {
   if (userId !== null) return null;
   return guestOf ? `Guest of ${guestOf.displayName}` : "Guest";
+}
+
+function heading(game: EventSummary): string[] {
+  return [
+    game.title,
+    `${formatDay(game.startAt, game.timeZone)}, ${timeRange(game)}`,
+    placeOf(game),
+  ];
+}
+
+export function invitationText(game: EventSummary, link: string): string {
+  return [...heading(game), `Claim a spot: ${link}`].join("\n");
 }
 
 /** The roster, ready to paste into a message. */
@@ -67,9 +83,7 @@ export function rosterText(game: EventDetail, link: string): string {
     });
   const { going, waitlist } = game.roster;
   return [
-    game.title,
-    `${formatDay(game.startAt, game.timeZone)}, ${timeRange(game)}`,
-    placeOf(game),
+    ...heading(game),
     "",
     `Going (${going.length}/${game.playerLimit})`,
     ...numbered(going),

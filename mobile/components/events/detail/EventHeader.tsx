@@ -1,0 +1,47 @@
+import type { EventSummary } from "@paddlerack/core/events/event";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, StackHeader, Text, type IconName } from "@/components/ui";
+import { space } from "@/constants/theme";
+import { formatRelativeDay } from "@/lib/dates";
+import { timeRange } from "@/lib/events/when";
+import { placeOf } from "@/lib/events/wording";
+
+export function EventHeader({
+  game,
+  actions,
+}: {
+  game: EventSummary;
+  actions: ReactNode;
+}): ReactNode {
+  const facts: [IconName, string][] = [
+    ["calendar", `${formatRelativeDay(game.startAt, game.timeZone)} · ${timeRange(game)}`],
+    ["location", placeOf(game)],
+  ];
+  return (
+    <StackHeader rounded title={game.title} fallback="/calendar" actions={actions}>
+      <View style={styles.facts}>
+        {facts.map(([icon, text]) => (
+          <View key={icon} style={styles.fact}>
+            <Icon name={icon} size={16} tone="onGradient" />
+            <Text
+              variant="strong"
+              tone="onGradient"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.2}
+              style={styles.words}
+            >
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </StackHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: space.xs, paddingHorizontal: space.xs },
+  fact: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  words: { flex: 1 },
+});
