@@ -70,6 +70,7 @@ test("scrolling back through 5,000 messages mounts few rows and never jumps", as
       };
     });
 
+  let pages = 0;
   let mostMounted = 0;
   while (!(await phone.getByText("The start of Dawn Dinkers").count())) {
     await expect(async () => {
@@ -78,14 +79,21 @@ test("scrolling back through 5,000 messages mounts few rows and never jumps", as
       expect(held).toHaveLength(1);
     }).toPass({ intervals: [20], timeout: 15_000 });
     const before = await survey();
-    await held.pop()!.continue();
+    const request = held.pop()!;
+    // Larger pages after the first ten keep the journey short.
+    const limit = ++pages > 10 ? "limit=500" : "$&";
+    await request.continue({
+      url: request
+        .request()
+        .url()
+        .replace(/limit=\d+/, limit),
+    });
     await expect.poll(async () => (await survey()).offset, { intervals: [20] }).toBeGreaterThan(0);
     const after = await survey();
     expect(before.tops.length).toBeGreaterThan(3);
     expect(after.tops).toEqual(before.tops);
     mostMounted = Math.max(mostMounted, before.mounted, after.mounted);
   }
-  console.log(mostMounted);
   expect(mostMounted).toBeLessThan(80);
   await list.evaluate((scroller) => (scroller.scrollTop = 0));
   await expect(bubble(phone, "Note 1")).toBeInViewport();

@@ -2,6 +2,7 @@ import type { Group } from "@paddlerack/core/groups/group";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { GroupChat } from "@/components/chat/GroupChat";
+import { HiddenByKeyboard } from "@/components/chat/keyboard";
 import { GroupEvents } from "@/components/events/GroupEvents";
 import { NextGame } from "@/components/events/NextGame";
 import { GroupGate } from "@/components/groups/GroupGate";
@@ -42,7 +43,9 @@ function GroupTabs({ group }: { group: Group }): ReactNode {
     >
       {tab === "chat" && (
         <>
-          <NextGame groupId={group.id} />
+          <HiddenByKeyboard>
+            <NextGame groupId={group.id} />
+          </HiddenByKeyboard>
           <GroupChat group={group} />
         </>
       )}

@@ -1,21 +1,22 @@
-import type { ChatMessage } from "@paddlerack/core/chat/message";
+import { isSystemLine, type ChatMessage } from "@paddlerack/core/chat/message";
 import type { Group } from "@paddlerack/core/groups/group";
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import { BlankState } from "@/components/ui";
 import { useBlockedIds } from "@/hooks/useBlockedIds";
 import { useConversation } from "@/hooks/useConversation";
 import { useMe } from "@/hooks/useMe";
+import { useServerEvent } from "@/hooks/useServerEvent";
 import { themedStyles } from "@/hooks/useTheme";
 import { THE_WHOLE_GROUP } from "@/lib/chat/draft";
-import { namesFrom } from "@/lib/chat/wording";
+import { namesFrom, previewOf } from "@/lib/chat/wording";
 import { useObservable } from "@/lib/observable";
 import { useMembersQuery } from "@/slices/groupEndpoints";
 import { ActivityLine } from "./ActivityLine";
 import { ChatBody } from "./ChatBody";
 import { ChatContext, type Chat, type OpenMessage } from "./ChatContext";
 import { Composer, type ComposerHandle } from "./Composer";
-import { KeyboardSpacer } from "./KeyboardSpacer";
+import { HiddenByKeyboard, KeyboardSpacer } from "./keyboard";
 import { MessageSheet } from "./MessageSheet";
 import { PinnedStrip } from "./PinnedStrip";
 
@@ -49,6 +50,16 @@ function OpenChat({ group, myId }: { group: Group; myId: string }): ReactNode {
     }),
     [conversation, myId, directory],
   );
+  useServerEvent("chat.message", (message) => {
+    const { channelId, userId } = message;
+    if (!reading || channelId !== group.chatChannelId || userId === myId || blockedIds.has(userId))
+      return;
+    if (!isSystemLine(message))
+      AccessibilityInfo.announceForAccessibility(
+        `${chat.nameOf(userId)}: ${previewOf(message, chat.nameOf)}`,
+      );
+  });
+
   const mentionable = useMemo(
     () => [
       ...(members ?? []).filter(({ userId }) => userId !== myId),
@@ -70,7 +81,9 @@ function OpenChat({ group, myId }: { group: Group; myId: string }): ReactNode {
   return (
     <ChatContext value={chat}>
       <View style={styles.frame}>
-        <PinnedStrip pins={view.pins.filter(({ userId }) => !blockedIds.has(userId))} />
+        <HiddenByKeyboard>
+          <PinnedStrip pins={view.pins.filter(({ userId }) => !blockedIds.has(userId))} />
+        </HiddenByKeyboard>
         <ChatBody view={view} group={group} blockedIds={blockedIds} reading={reading} />
         <ActivityLine behind={view.failure !== undefined} blockedIds={blockedIds} />
         <Composer

@@ -16,7 +16,7 @@ export function MessageGestures({
   return (
     <View
       style={[styles.line, mine && messageLayout.ownLine]}
-      onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === "mouse")}
+      onPointerMove={({ nativeEvent }) => setHovered(nativeEvent.pointerType === "mouse")}
       onPointerLeave={() => setHovered(false)}
     >
       <Pressable
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   // Else a touch browser selects a word under the sheet.
   held: { userSelect: "none" } as ViewStyle,
   button: { height: 36 },
-  unseen: { opacity: 0, pointerEvents: "none" },
+  unseen: { opacity: 0 },
 });

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { memo, useCallback, useEffect, useState, type ReactNode } from "react";
+import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { ActivityIndicator, Platform, View } from "react-native";
 import { Button, CountBadge, IconButton, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
@@ -46,13 +46,8 @@ function useHighlight(landing: Landing): number | null {
   return landing.highlight && faded !== landing ? landing.seq : null;
 }
 
-export const MessageList = memo(function MessageList({
-  rows,
-  view,
-  reading,
-  groupName,
-  unreadCount,
-}: Props): ReactNode {
+// Not memoised: inside `memo`, React 19.2 never updates a `useEffectEvent`.
+export function MessageList({ rows, view, reading, groupName, unreadCount }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { conversation } = useChat();
@@ -118,7 +113,7 @@ export const MessageList = memo(function MessageList({
       )}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles(({ colors }) => ({
   frame: { flex: 1 },

@@ -2,11 +2,14 @@ import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from "react";
 import type { Conversation, ConversationView } from "@/lib/chat/Conversation";
 import { seqOf, type Row } from "@/lib/chat/rows";
+import { usePrependAnchor } from "./usePrependAnchor";
 
 /** This close to the foot, in points, counts as being there. */
 const FOOT_SLACK = 48;
 /** The next page is fetched this many rows before it is needed. */
 const ROWS_AHEAD = 20;
+/** FlashList's own corrections, which can undo a scroll to the foot, are over by then. */
+const SETTLED_MS = 150;
 
 interface ListPosition {
   atFoot: boolean;
@@ -16,6 +19,17 @@ interface ListPosition {
 function indexOfSeq(rows: Row[], seq: number | null): number | undefined {
   const index = seq === null ? -1 : rows.findIndex((row) => (seqOf(row) ?? 0) >= seq);
   return index < 0 ? undefined : index;
+}
+
+/**
+ * FlashList guesses its opening offset and waits for a scroll event to correct it. A list too short
+ * to scroll sends none, and would be drawn as if scrolled past its rows.
+ */
+function rewindIfShort(list: FlashListRef<Row> | null): void {
+  if (!list || list.getAbsoluteLastScrollOffset() <= 0) return;
+  const header = list.getFirstItemOffset();
+  if (header + list.getChildContainerDimensions().height > list.getWindowSize().height) return;
+  void list.scrollToIndex({ index: 0, viewOffset: -header, animated: false });
 }
 
 /**
@@ -36,6 +50,8 @@ export function useListPosition(
   const following = useRef(atFoot);
   const size = useRef({ offset: 0, content: 0, window: 0 });
   const landed = useRef(view.landing);
+  const secondSnap = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const onCommitLayoutEffect = usePrependAnchor(list, { loaded, following, landing: view.landing });
 
   function setFollowing(value: boolean): void {
     following.current = value;
@@ -46,8 +62,8 @@ export function useListPosition(
   function takeStock(): void {
     if (!loaded || !list.current) return;
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
-    if (startIndex < 0) return;
-    if (startIndex < ROWS_AHEAD && !view.paging.older) void conversation.viewport.load("older");
+    if (startIndex >= 0 && startIndex < ROWS_AHEAD && !view.paging.older)
+      void conversation.viewport.load("older");
     if (endIndex >= rows.length - ROWS_AHEAD && !view.paging.newer)
       void conversation.viewport.load("newer");
     // The last messages may have no row of their own, if their author is blocked.
@@ -60,13 +76,22 @@ export function useListPosition(
     return !view.hasNewer && content > 0 && content - window - offset < FOOT_SLACK;
   }
 
+  function snapToFoot(): void {
+    if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   function resized(): void {
     if (!loaded) return;
-    if (following.current && reading)
-      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    else if (reading) setFollowing(isAtFoot());
+    if (reading && !following.current) setFollowing(isAtFoot());
+    if (reading && following.current) {
+      snapToFoot();
+      clearTimeout(secondSnap.current);
+      secondSnap.current = setTimeout(snapToFoot, SETTLED_MS);
+    }
     takeStock();
   }
+
+  useEffect(() => () => clearTimeout(secondSnap.current), []);
 
   const onRowsChanged = useEffectEvent(takeStock);
   useEffect(() => onRowsChanged(), [rows]);
@@ -81,7 +106,7 @@ export function useListPosition(
       list.current?.scrollToEnd({ animated: false });
     } else {
       setFollowing(size.current.content <= size.current.window);
-      void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+      void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
     }
   });
   useEffect(() => {
@@ -94,7 +119,12 @@ export function useListPosition(
     listProps: {
       ref: list,
       initialScrollIndex,
-      onLoad: () => setLoaded(true),
+      onCommitLayoutEffect,
+      onLoad() {
+        rewindIfShort(list.current);
+        // FlashList keeps returning to the initial index at first, so no page may shift it yet.
+        setTimeout(() => setLoaded(true), initialScrollIndex === undefined ? 0 : SETTLED_MS);
+      },
       onLayout({ nativeEvent }) {
         size.current.window = nativeEvent.layout.height;
         resized();

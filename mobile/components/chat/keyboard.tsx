@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
+import { useKeyboardState, useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,4 +10,9 @@ export function KeyboardSpacer(): ReactNode {
   const { height } = useReanimatedKeyboardAnimation();
   const style = useAnimatedStyle(() => ({ height: Math.max(-height.value, bottom) }), [bottom]);
   return <Animated.View style={style} />;
+}
+
+/** For strips above the chat. With them and a keyboard, a small phone has no room for messages. */
+export function HiddenByKeyboard({ children }: { children: ReactNode }): ReactNode {
+  return useKeyboardState(({ isVisible }) => isVisible) ? null : children;
 }

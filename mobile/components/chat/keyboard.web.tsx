@@ -6,3 +6,5 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 export function KeyboardSpacer(): ReactNode {
   return <View style={{ height: useSafeAreaInsets().bottom }} />;
 }
+
+export { Fragment as HiddenByKeyboard } from "react";
