@@ -9,6 +9,8 @@ const TRANSFORMED = [
   "react-redux",
   "immer",
   "uuid",
+  "supercluster",
+  "kdbush",
 ];
 
 const project = (platform) => ({

@@ -3,7 +3,6 @@ const light = {
   water: "#C9DDF5",
   town: "#E2E0F3",
   border: "#B4B7D2",
-  county: "#D5D7DF",
   ring: "#B9BEEA",
   label: "#4B5175",
   here: "#1877F2",
@@ -15,13 +14,12 @@ export type MapColors = typeof light;
 
 const dark: MapColors = {
   ...light,
-  land: "#1B1C26",
-  water: "#0D1424",
-  town: "#2A2A47",
-  border: "#4A4E6B",
-  county: "#30323F",
-  ring: "#41457A",
-  label: "#B4B7CF",
+  land: "#2B2D3B",
+  water: "#141C33",
+  town: "#3A3A5E",
+  border: "#585C7C",
+  ring: "#555A96",
+  label: "#C9CCE0",
 };
 
 export const mapColors = (isDark: boolean): MapColors => (isDark ? dark : light);

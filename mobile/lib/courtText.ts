@@ -15,7 +15,10 @@ export function courtSummary({ courtCount, indoor }: CourtFields): string {
   return `${courtCountText(courtCount)} · ${indoor ? "Indoor" : "Outdoor"}`;
 }
 
-export function ratingText({ ratingAvg, ratingCount }: Court): string {
+export function ratingText({
+  ratingAvg,
+  ratingCount,
+}: Pick<Court, "ratingAvg" | "ratingCount">): string {
   if (ratingCount === 0) return "No reviews yet";
   return `${ratingAvg.toFixed(1)} · ${ratingCount} ${ratingCount === 1 ? "review" : "reviews"}`;
 }

@@ -1,4 +1,5 @@
 import {
+  boundsAround,
   centerOf,
   normalizeBounds,
   widthDegrees,
@@ -14,7 +15,25 @@ export interface Viewport extends Camera {
   bounds: Bounds;
 }
 
-export const ZOOM = { country: 2.6, town: 11, street: 15, closest: 18 } as const;
+export const ZOOM = { country: 2.2, region: 8.5, town: 11, street: 15, closest: 18 } as const;
+
+export const WORLD: Bounds = { west: -180, south: -90, east: 180, north: 90 };
+
+/** Where a map starts when nothing says where its player is. */
+export const OVERVIEW: Camera = { lat: 39, lng: -97, zoom: ZOOM.country };
+
+/** The distance from the middle of a phone's screen to its top, at zoom 0 on the equator. */
+const HALF_SCREEN_METERS = 30_000_000;
+
+export function cameraOn({ lat, lng }: Point, zoom: number): Camera {
+  return { lat, lng, zoom };
+}
+
+/** Roughly what a camera will show, for use until the map itself has said. */
+export function viewportOf(camera: Camera): Viewport {
+  const meters = (HALF_SCREEN_METERS / 2 ** camera.zoom) * Math.cos((camera.lat * Math.PI) / 180);
+  return { ...camera, bounds: boundsAround(camera, meters) };
+}
 
 export function bboxParameter({ west, south, east, north }: Bounds): string {
   return [west, south, east, north].join(",");

@@ -1,6 +1,1 @@
-import type { ReactNode } from "react";
-import { Screen, TabHeader } from "@/components/ui";
-
-export default function MapTab(): ReactNode {
-  return <Screen header={<TabHeader title="Map" />} />;
-}
+export { MapScreen as default } from "@/screens/MapScreen";

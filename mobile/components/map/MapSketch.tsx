@@ -1,6 +1,7 @@
 import {
   boundsAround,
   METERS_PER_DEGREE,
+  nearestFirst,
   wrapLongitude,
   type Point,
 } from "@paddlerack/core/places/distance";
@@ -15,7 +16,7 @@ import { useTownLabelsQuery } from "@/slices/placeEndpoints";
 
 const METERS_PER_POINT = 100;
 const RINGS_KM = [2.5, 5, 10, 15];
-const LABEL = { width: 110, height: 30 };
+const LABEL = { width: 92, height: 26 };
 const REACH = { x: 125, y: 48 };
 
 interface Spot {
@@ -24,15 +25,15 @@ interface Spot {
   y: number;
 }
 
-/** Larger towns come first, and keep their place when names would overlap. */
+/** The nearest town and then the largest keep their place when names would overlap. */
 function placeLabels(towns: TownLabel[], center: Point): Spot[] {
   const scale = METERS_PER_DEGREE / METERS_PER_POINT;
   const spots: Spot[] = [];
-  for (const { name, lat, lng } of towns) {
+  for (const { name, lat, lng } of [...nearestFirst(towns, center).slice(0, 1), ...towns]) {
     const x = wrapLongitude(lng - center.lng) * Math.cos((center.lat * Math.PI) / 180) * scale;
     const trueY = (center.lat - lat) * scale;
-    // The town that the pin stands on is named just below it.
-    const y = Math.abs(x) < 60 && Math.abs(trueY) < 28 ? 28 : trueY;
+    // A name that the pin would cover goes just below it.
+    const y = Math.abs(x) < 60 && trueY > -48 && trueY < 16 ? 16 : trueY;
     const isClear = spots.every(
       (spot) => Math.abs(spot.x - x) > LABEL.width || Math.abs(spot.y - y) > LABEL.height,
     );

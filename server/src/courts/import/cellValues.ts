@@ -1,53 +1,47 @@
 import { COURT_LIMITS, type Surface } from "@paddlerack/core/courts/court";
+import {
+  parseDegrees,
+  parsePoint,
+  parseSmallNumber,
+  type Axis,
+} from "@paddlerack/core/places/coordinates";
 import type { Point } from "@paddlerack/core/places/distance";
 import type { Cells } from "./columns";
 
 /** Thrown for a cell that can't be read. It costs only its own row. */
 export class BadCell extends Error {}
 
-const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const YES = /^(y|yes|true|t|1(\.0+)?|x|✓)$/i;
 const NO = /^(n|no|false|f|0(\.0+)?)$/i;
 
 export const isYes = (text = ""): boolean => YES.test(text);
 export const isNo = (text = ""): boolean => NO.test(text);
 
-/** Neither a coordinate nor a count reaches a thousand, so a comma is always a decimal point. */
-function readNumber(text: string): number {
-  const plain = text.replace(/^'/, "").replace(/[−–]/, "-").replace(",", ".").trim();
-  return DECIMAL.test(plain) ? Number(plain) : NaN;
-}
-
-function readDegrees(text: string | undefined, axis: "latitude" | "longitude"): number {
+function readDegrees(text: string | undefined, axis: Axis): number {
   if (text === undefined) throw new BadCell(`no ${axis}`);
-  const [most, hemispheres] = axis === "latitude" ? [90, /[NS]$/i] : [180, /[EW]$/i];
-  const number = readNumber(text.replace(hemispheres, "").replace("°", ""));
-  const degrees = /[SW]$/i.test(text) ? -Math.abs(number) : number;
-  if (Math.abs(degrees) <= most) return degrees;
-  throw new BadCell(`${axis} "${text}" is not in decimal degrees from -${most} to ${most}`);
+  const degrees = parseDegrees(text, axis);
+  if (degrees === undefined) throw new BadCell(`"${text}" is not a ${axis} in decimal degrees`);
+  return degrees;
 }
 
 /** One cell that holds "lat, lng", or "POINT (lng lat)". */
-function splitPosition(text: string): (string | undefined)[] {
-  const wkt = /^POINT ?\( ?(\S+) (\S+) ?\)$/i.exec(text);
-  if (wkt) return [wkt[2], wkt[1]];
-  const bare = text.replace(/^\(|\)$/g, "");
-  const parts = [/; ?/, /, /, ",", " "]
-    .map((gap) => bare.split(gap))
-    .find((each) => each.length === 2);
-  if (!parts) throw new BadCell(`position "${text}" is not "latitude, longitude"`);
-  return parts;
+function readPosition(text: string): Point {
+  const point = parsePoint(text.replace(/^POINT ?\( ?(\S+) (\S+) ?\)$/i, "$2 $1"));
+  if (!point) throw new BadCell(`"${text}" is not a latitude and a longitude`);
+  return point;
 }
 
 export function readPoint({ lat, lng, position }: Cells): Point {
-  const [latText, lngText] = position && !lat && !lng ? splitPosition(position) : [lat, lng];
-  const point = { lat: readDegrees(latText, "latitude"), lng: readDegrees(lngText, "longitude") };
+  const point =
+    position && !lat && !lng
+      ? readPosition(position)
+      : { lat: readDegrees(lat, "latitude"), lng: readDegrees(lng, "longitude") };
   if (point.lat === 0 && point.lng === 0) throw new BadCell("0, 0 is not a real position");
   return point;
 }
 
 export function readCount(text: string): number {
-  const count = readNumber(text.replace(/ ?courts?$/i, ""));
+  const count = parseSmallNumber(text.replace(/ ?courts?$/i, ""));
   if (Number.isInteger(count) && count >= 1 && count <= COURT_LIMITS.courtCount) return count;
   throw new BadCell(
     `court count "${text}" is not a whole number from 1 to ${COURT_LIMITS.courtCount}`,

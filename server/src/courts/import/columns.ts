@@ -103,7 +103,10 @@ const NOTHING = /^(|-+|—|n\/?a|#n\/a|null|nan|unknown|\\n)$/i;
 export function readCells(columns: Map<Column, number>, values: string[]): Cells {
   const cells: Cells = {};
   for (const [column, index] of columns) {
-    const value = (values[index] ?? "").normalize().replace(/\s+/g, " ").trim();
+    const value = (values[index] ?? "")
+      .normalize()
+      .replace(/[\s\p{Cc}]+/gu, " ")
+      .trim();
     if (!NOTHING.test(value)) cells[column] = value;
   }
   return cells;

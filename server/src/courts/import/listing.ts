@@ -36,12 +36,13 @@ export interface Skip {
 
 // "Court 3" tells the courts of one venue apart, and names no venue.
 const COURT_LABEL = /^(pickle ?ball)? ?(courts?)? ?(#? ?\d+|[a-z])?$/i;
+const GROUNDS = /cent(re|er)|hall|park|ground|stadium|resort|club|golf/i;
 const textSchema = courtFieldsSchema.pick({ name: true, address: true }).partial();
 
 function whyLeftOut({ sport, pickleball, access }: Cells, isOsm: boolean): string | undefined {
   const isPickleball = /pickle.?ball/i.test(sport ?? "") || isYes(pickleball);
   if (!isPickleball && (sport || isOsm || isNo(pickleball))) return "not pickleball";
-  return /^(private|no|residents)\b/i.test(access ?? "") ? "private access" : undefined;
+  return /private|residents|^no$/i.test(access ?? "") ? "private access" : undefined;
 }
 
 function addressOf({ address, houseNumber, street, city }: Cells): string {
@@ -54,7 +55,7 @@ function describe(cells: Cells, where: string, isOsm: boolean): Listing {
   const address = addressOf(cells);
   const [issue] = textSchema.safeParse({ name, address }).error?.issues ?? [];
   if (issue) throw new BadCell(`${issue.path.join()}: ${issue.message.toLowerCase()}`);
-  const isGrounds = cells.leisure !== undefined && cells.leisure.toLowerCase() !== "pitch";
+  const isGrounds = GROUNDS.test(cells.leisure ?? "");
   return {
     ...readPoint(cells),
     where,

@@ -1,0 +1,1 @@
+export { SubmitCourtScreen as default } from "@/screens/SubmitCourtScreen";
