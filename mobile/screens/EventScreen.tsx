@@ -5,6 +5,7 @@ import { AboutCard } from "@/components/events/detail/AboutCard";
 import { EventHeader } from "@/components/events/detail/EventHeader";
 import { GameNotices } from "@/components/events/detail/GameNotices";
 import { GameTools } from "@/components/events/detail/GameTools";
+import { NotesCard } from "@/components/events/detail/NotesCard";
 import { RosterLists } from "@/components/events/detail/RosterLists";
 import { ShareSheet } from "@/components/events/detail/ShareSheet";
 import { StandingCard } from "@/components/events/detail/StandingCard";
@@ -91,6 +92,7 @@ function Game({ copy, detail, failed, refetch }: GameProps): ReactNode {
       {detail ? (
         <>
           <GameNotices game={live.game} overlaps={open ? detail.overlaps : []} />
+          {detail.notes !== "" && <NotesCard notes={detail.notes} />}
           <RosterLists game={detail} open={open} />
           <AboutCard game={detail} />
           <GameTools game={detail} hosting={hosting} />

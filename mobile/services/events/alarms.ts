@@ -20,10 +20,11 @@ async function createChannel(): Promise<void> {
   });
 }
 
-/** Asks unless the user has answered before. True if it asked. */
+/** Asks while the system still lets it. True if it asked. */
 export async function requestAlarmPermission(): Promise<boolean> {
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status !== Notifications.PermissionStatus.UNDETERMINED) return false;
+  // Not by `status`: Android reports "denied" before it has ever asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain) return false;
   await createChannel();
   await Notifications.requestPermissionsAsync();
   return true;

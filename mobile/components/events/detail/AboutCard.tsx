@@ -7,15 +7,11 @@ import { Avatar, Card, ListRow, Text } from "@/components/ui";
 import { dayFromKey, formatDate } from "@/lib/dates";
 import { counted, placeOf, RULE_NAMES } from "@/lib/events/wording";
 
-/** About as much of a title as the header shows. */
-const HEADER_TITLE_LENGTH = 16;
-
 export function AboutCard({ game }: { game: EventDetail }): ReactNode {
   const { court, courtId, organizer, cohosts, recurrence, groups } = game;
   const cohostNames = cohosts.map(({ displayName }) => displayName).join(", ");
   return (
-    <Card title={game.title.length > HEADER_TITLE_LENGTH ? game.title : "Details"}>
-      {game.notes !== "" && <Text selectable>{game.notes}</Text>}
+    <Card title="Details">
       {court && <MapSnippet lat={court.lat} lng={court.lng} />}
       <View>
         <ListRow

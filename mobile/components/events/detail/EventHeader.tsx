@@ -7,6 +7,9 @@ import { formatRelativeDay } from "@/lib/dates";
 import { timeRange } from "@/lib/events/when";
 import { placeOf } from "@/lib/events/wording";
 
+/** The longest title that fits beside the buttons in large type. */
+const SHORT_TITLE = 14;
+
 export function EventHeader({
   game,
   actions,
@@ -18,8 +21,20 @@ export function EventHeader({
     ["calendar", `${formatRelativeDay(game.startAt, game.timeZone)} · ${timeRange(game)}`],
     ["location", placeOf(game)],
   ];
+  const title = (
+    <Text
+      variant={game.title.length > SHORT_TITLE ? "heading" : "title"}
+      tone="onGradient"
+      role="heading"
+      numberOfLines={3}
+      maxFontSizeMultiplier={1.2}
+      style={styles.title}
+    >
+      {game.title}
+    </Text>
+  );
   return (
-    <StackHeader rounded title={game.title} fallback="/calendar" actions={actions}>
+    <StackHeader rounded title="" leading={title} fallback="/calendar" actions={actions}>
       <View style={styles.facts}>
         {facts.map(([icon, text]) => (
           <View key={icon} style={styles.fact}>
@@ -41,6 +56,7 @@ export function EventHeader({
 }
 
 const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
   facts: { gap: space.xs, paddingHorizontal: space.xs },
   fact: { flexDirection: "row", alignItems: "center", gap: space.sm },
   words: { flex: 1 },

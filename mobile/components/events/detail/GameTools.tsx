@@ -24,7 +24,7 @@ export function GameTools({ game, hosting }: { game: EventDetail; hosting: boole
       <ListRow
         icon="time-outline"
         title="Roster history"
-        subtitle="Who joined, left or moved, and when"
+        subtitle="Every change, with its time"
         onPress={() => setSheet("history")}
       />
       <ListRow

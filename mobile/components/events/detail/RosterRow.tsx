@@ -55,7 +55,7 @@ export function RosterRow({ entry, isMe, role, hasActions, onPress }: Props): Re
         )}
         {unacknowledged && (
           <Text variant="meta" tone="warning">
-            Moved up, not confirmed yet
+            Not confirmed yet
           </Text>
         )}
       </View>

@@ -22,7 +22,7 @@ function explanation({ game, standing }: LiveGame): string | null {
     case "going":
       return `${room}.`;
     case "waitlist":
-      return `${game.myRsvp?.position === 1 ? "The next free spot is yours." : "You move up by yourself."} We'll tell you when you're in.`;
+      return `${game.myRsvp?.position === 1 ? "The next free spot is yours." : "You move up as players drop out."} We'll tell you when you're in.`;
     case "notOpen":
       return "Spots go in the order of answers once sign-ups open.";
     case "open":

@@ -42,7 +42,7 @@ export function GameFields({ form, saved }: GameFieldsProps): ReactNode {
               hint={
                 saved
                   ? `${saved.going} going now. New spots go to the waitlist in order.`
-                  : "After that, players join a waitlist that moves by itself."
+                  : "Once it is full, players join a waitlist."
               }
               error={fieldState.error?.message}
               min={EVENT_LIMITS.minPlayers}
