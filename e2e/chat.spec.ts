@@ -56,7 +56,7 @@ test("three players plan a game", async ({ server, openPhone }) => {
   await test.step("a game is answered and shared again without leaving the chat", async () => {
     const game = await hostGame(players.olive, { groupIds: [chat.group.id] });
     await chatRows(dee)
-      .getByRole("button", { name: /^Going/ })
+      .getByRole("button", { name: /I'm going/ })
       .click();
     await expect
       .poll(async () => (await namesOn(players.olive, game)).going)

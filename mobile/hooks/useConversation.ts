@@ -1,9 +1,9 @@
 import type { Group } from "@paddlerack/core/groups/group";
 import { useIsFocused } from "@react-navigation/native";
-import { useLayoutEffect, useState, useSyncExternalStore } from "react";
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import type { Conversation } from "@/lib/chat/Conversation";
-import { conversationFor } from "@/services/chat/conversations";
+import { conversationFor, groupBeingRead } from "@/services/chat/conversations";
 
 function onAppStateChange(listener: () => void): () => void {
   const subscription = AppState.addEventListener("change", listener);
@@ -26,6 +26,14 @@ export function useConversation(
   useLayoutEffect(() => {
     if (reading) void conversation.arrive();
   }, [conversation, reading]);
+
+  useEffect(() => {
+    if (!reading) return;
+    groupBeingRead.set(group.id);
+    return () => {
+      if (groupBeingRead.get() === group.id) groupBeingRead.set(null);
+    };
+  }, [group.id, reading]);
 
   return { conversation, reading };
 }

@@ -1,10 +1,14 @@
 import { Conversation } from "@/lib/chat/Conversation";
+import { observable } from "@/lib/observable";
 import { onSignOut } from "@/services/session";
 import { onServerEvent } from "@/services/socket";
 import { channelStorage } from "./storage";
 import { channelTransport } from "./transport";
 
 const conversations = new Map<string, Conversation>();
+
+/** The group whose chat is on screen, which therefore needs no alerts. */
+export const groupBeingRead = observable<string | null>(null);
 
 /** One for each channel, outliving its screens so that a send finishes after leaving. */
 export function conversationFor(userId: string, channelId: string): Conversation {
