@@ -196,3 +196,25 @@ test("three people race for the last spot, and one drops out of signal and retur
   await expect(button(next, "Got it")).toBeEnabled();
   await expect(panel(next, "Waitlist")).toContainText("Gus Guest");
 });
+
+test("a game's card is live and answerable in the chat and on the Events tab", async ({
+  server,
+  openPhone,
+}) => {
+  const { group, owner, members } = await createClub(server, 1);
+  const page = await openPhone(members[0]!, `/groups/${group.id}?tab=chat`);
+  await expect(page.getByRole("tab", { name: "Events" })).toBeVisible();
+  const game = await hostGame(owner, { timeZone, groupIds: [group.id] });
+  const card = panel(page, "Open play");
+  await button(card, "I'm going").click();
+  await expect(card).toContainText("You're in");
+  await answer(owner, game);
+  await expect(card).toContainText("2/4 going");
+
+  await page.getByRole("tab", { name: "Events" }).click();
+  await owner.patch(`/events/${game.id}`, { playerLimit: 6 });
+  await expect(card).toContainText("2/6 going");
+  await page.getByRole("tab", { name: "Chat" }).click();
+  await owner.delete(`/events/${game.id}`, { reason: "Rained out" });
+  await expect(card).toContainText(/Cancelled.*Rained out/);
+});

@@ -58,7 +58,7 @@ export function RsvpButtons({ game, standing, small, children }: Props): ReactNo
       </View>
       {!online && (
         <Text variant="meta" tone="secondary" center>
-          RSVPs need a connection, to check for a free spot.
+          RSVPs need a connection.
         </Text>
       )}
     </View>

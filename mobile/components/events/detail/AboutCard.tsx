@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { MapSnippet } from "@/components/map/MapSnippet";
 import { router } from "expo-router";
-import { Avatar, Card, ListRow, Text } from "@/components/ui";
+import { Avatar, Card, ListRow } from "@/components/ui";
 import { dayFromKey, formatDate } from "@/lib/dates";
 import { counted, placeOf, RULE_NAMES } from "@/lib/events/wording";
 
