@@ -5,6 +5,7 @@ import type { Page } from "@paddlerack/core/fields";
 import type { SelectQueryBuilder } from "kysely";
 import { requireMember } from "../groups";
 import type { Context } from "../platform/context";
+import { chunks } from "../platform/database/chunks";
 import type { Database } from "../platform/database/tables";
 import { visibleTo } from "./access";
 import { viewGames } from "./summaries";
@@ -14,29 +15,27 @@ interface Slot {
   startAt: number;
 }
 
-/** One reason for a game to be on a calendar. Each is a range of an index on the start. */
+/** One reason for a game to be on a calendar: a range of an index that is ordered by start. */
 type Source = SelectQueryBuilder<object, never, Slot>;
 
 const SLOT = ["eventId", "startAt"] as const;
 
-function personalSources(db: Database, userId: string): Source[] {
-  const myGroups = db
-    .selectFrom("memberships")
-    .select("groupId")
-    .where("userId", "=", userId)
-    .where("state", "=", "active");
-  const unanswered = db
-    .selectFrom("eventGroups")
-    .select(SLOT)
-    .where("groupId", "in", myGroups)
-    .where((eb) => {
-      const answer = eb
-        .selectFrom("rsvps")
-        .select("entryId")
-        .whereRef("rsvps.eventId", "=", "eventGroups.eventId")
-        .where("entryId", "=", userId);
-      return eb.not(eb.exists(answer));
-    });
+/** With a user, only the games that they haven't answered. */
+function groupSource(db: Database, groupId: string, userId?: string): Source {
+  const shared = db.selectFrom("eventGroups").select(SLOT).where("groupId", "=", groupId);
+  if (!userId) return shared as Source;
+  return shared.where((eb) => {
+    const answer = eb
+      .selectFrom("rsvps")
+      .select("state")
+      .whereRef("rsvps.eventId", "=", "eventGroups.eventId")
+      .where("entryId", "=", userId);
+    return eb(answer, "is", null);
+  }) as Source;
+}
+
+async function personalSources(db: Database, userId: string): Promise<Source[]> {
+  const hosting = db.selectFrom("eventHosts").select(SLOT).where("userId", "=", userId);
   // A past roster keeps those who have since left the group, but they can no longer open it.
   const playing = db
     .selectFrom("rsvps")
@@ -45,23 +44,32 @@ function personalSources(db: Database, userId: string): Source[] {
     .where("state", "!=", "notGoing")
     .where((eb) => {
       const game = eb.selectFrom("events").select("id").whereRef("id", "=", "rsvps.eventId");
-      return eb.exists(game.where(visibleTo(userId)));
+      return eb(game.where(visibleTo(userId)), "is not", null);
     });
-  const hosting = db.selectFrom("eventHosts").select(SLOT).where("userId", "=", userId);
-  return [hosting, playing, unanswered] as Source[];
+  const memberships = await db
+    .selectFrom("memberships")
+    .select("groupId")
+    .where("userId", "=", userId)
+    .where("state", "=", "active")
+    .execute();
+  const unanswered = memberships.map(({ groupId }) => groupSource(db, groupId, userId));
+  return [hosting as Source, playing as Source, ...unanswered];
 }
 
 function endOf(bound: string): number {
   return Date.parse(bound) + (bound.includes("T") ? 0 : DAY);
 }
 
-function readSlots(context: Context, source: Source, query: CalendarQuery): Promise<Slot[]> {
+/**
+ * Each source stops after a page of its own, so the cost doesn't grow with the number of games.
+ * Conditions are scalar subqueries, which PostgreSQL can't turn into a join of whole tables.
+ */
+function firstPage({ db, clock }: Context, source: Source, query: CalendarQuery): Source {
   const { from, to, order, limit, cursor } = query;
-  const earliest = order === "asc" ? context.clock.now() : 0;
-  let slots = context.db
+  const earliest = order === "asc" ? clock.now() : 0;
+  let slots = db
     .selectFrom(source.as("slot"))
     .select(SLOT)
-    .distinct()
     .where("startAt", ">=", from ? Date.parse(from) : earliest)
     .where((eb) => {
       const status = eb.selectFrom("events").select("status").whereRef("id", "=", "slot.eventId");
@@ -69,20 +77,14 @@ function readSlots(context: Context, source: Source, query: CalendarQuery): Prom
     });
   if (to) slots = slots.where("startAt", "<", endOf(to));
   if (cursor) {
-    const [startAt, eventId = ""] = cursor.split("_");
+    const [, startAt, eventId = ""] = /^(\d+)_(.+)$/.exec(cursor) ?? [];
+    const beyond = order === "asc" ? ">" : "<";
     slots = slots.where((eb) =>
-      eb(
-        eb.refTuple("startAt", "eventId"),
-        order === "asc" ? ">" : "<",
-        eb.tuple(Number(startAt), eventId),
-      ),
+      eb(eb.refTuple("startAt", "eventId"), beyond, eb.tuple(Number(startAt), eventId)),
     );
   }
-  return slots
-    .orderBy("startAt", order)
-    .orderBy("eventId", order)
-    .limit(limit + 1)
-    .execute();
+  const page = slots.orderBy("startAt", order).orderBy("eventId", order);
+  return db.selectFrom(page.limit(limit + 1).as("page")).select(SLOT) as Source;
 }
 
 export async function readCalendar(
@@ -93,12 +95,14 @@ export async function readCalendar(
   const { db } = context;
   const { groupId, order, limit } = query;
   if (groupId) await requireMember(db, userId, groupId);
-  const sources = groupId
-    ? [db.selectFrom("eventGroups").select(SLOT).where("groupId", "=", groupId) as Source]
-    : personalSources(db, userId);
+  const sources = groupId ? [groupSource(db, groupId)] : await personalSources(db, userId);
 
-  const found = await Promise.all(sources.map((source) => readSlots(context, source, query)));
-  const slots = [...new Map(found.flat().map((slot) => [slot.eventId, slot])).values()];
+  const found = new Map<string, Slot>();
+  for (const pages of chunks(sources.map((source) => firstPage(context, source, query)))) {
+    const all = pages.reduce((union, page) => union.unionAll(page));
+    for (const slot of await all.execute()) found.set(slot.eventId, slot);
+  }
+  const slots = [...found.values()];
   slots.sort((a, b) => a.startAt - b.startAt || (a.eventId < b.eventId ? -1 : 1));
   if (order === "desc") slots.reverse();
 

@@ -7,7 +7,9 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 export function openPool(connectionString: string, max: number, log: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString, max, connectionTimeoutMillis: 10_000 });
+  // Every query here is short. On a large table, compiling one cost 30 times more than running it.
+  const options = "-c jit=off";
+  const pool = new pg.Pool({ connectionString, max, options, connectionTimeoutMillis: 10_000 });
   // Without these listeners, a restart of PostgreSQL would end the process.
   const report = (error: Error): void => log.warn(`database connection lost: ${error.message}`);
   pool.on("error", report);

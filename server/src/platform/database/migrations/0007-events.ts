@@ -7,7 +7,7 @@ const INDEXES: [table: string, name: string, columns: string[]][] = [
   ["events", "by_announcement", ["announce_at"]],
   ["event_groups", "by_group", ["group_id", "start_at", "event_id"]],
   ["event_hosts", "by_user", ["user_id", "start_at", "event_id"]],
-  ["rsvps", "by_user", ["user_id", "start_at"]],
+  ["rsvps", "by_user", ["user_id", "start_at", "event_id"]],
 ];
 
 export const createEvents: Step = async (db) => {
