@@ -116,3 +116,23 @@ test("a court seen on the map opens offline, and its review and favourite sync l
   await expect(text(page, "Pending sync")).toHaveCount(0);
   expect(await ana.get(`/courts/${id}`)).toMatchObject({ favorite: true, ratingCount: 1 });
 });
+
+test("without WebGL the list takes over, and a court can still be submitted", async ({
+  server,
+  openPhone,
+}) => {
+  await listCourts(server, {});
+  const page = await openPhone(await server.player("Ana"), "/profile", IN_BEND);
+  await page.addInitScript("HTMLCanvasElement.prototype.getContext = () => null");
+  await page.goto("/");
+  await expect(page.getByText("The map isn't available")).toBeVisible();
+  await expect(button(page, /Larkspur Green 1\.5 km/)).toBeVisible();
+
+  await button(page, "Add a court").click();
+  await page.getByRole("textbox", { name: "Coordinates" }).fill("44,0501 -121,3");
+  await button(page, "Drop pin here").click();
+  await page.getByRole("textbox", { name: "Name" }).fill("Thistle Yard");
+  await button(page, "Submit court").click();
+  await button(page, "Submit anyway").click();
+  await expect(button(page, /Thistle Yard.*Pending/)).toBeVisible();
+});

@@ -57,8 +57,9 @@ export function CourtCarousel({ courts, origin, selectedId, onSelect }: Props): 
       onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.x)}
     >
       {stride > 0 &&
-        courts.map((court) => (
-          <View key={court.id} style={[styles.slot, browserSnap.slot, { width: stride }]}>
+        // Keyed by place: a browser would follow a snapped card that moved, and so choose it.
+        courts.map((court, index) => (
+          <View key={index} style={[styles.slot, browserSnap.slot, { width: stride }]}>
             <CourtCard court={court} origin={origin} />
           </View>
         ))}

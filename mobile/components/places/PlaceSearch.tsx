@@ -46,7 +46,7 @@ export function PlaceSearch({ onSelect, kind, near, style, ...field }: Props): R
       <SearchField
         {...field}
         label={field.label ?? prompt}
-        placeholder={prompt}
+        placeholder={kind === "town" ? prompt : "Town or court"}
         value={text}
         onChangeText={setText}
         onSubmitEditing={() => isCurrent && places[0] && select(places[0])}
