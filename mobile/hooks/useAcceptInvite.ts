@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useAccess } from "@/hooks/useAccess";
@@ -12,6 +13,8 @@ export function useAcceptInvite(code: string): { accept: () => void; joining: bo
   const dispatch = useAppDispatch();
   const signedIn = useAccess() === "ready";
   const accepted = useAppSelector((state) => state.acceptedInvite.code === code);
+  // After sign-in, the copy of this screen that lay beneath it mounts again for a moment.
+  const focused = useIsFocused();
   const withSlot = useWithGroupSlot();
   const [joinByCode] = useJoinByCodeMutation();
   const [arrived, setArrived] = useState(false);
@@ -31,8 +34,8 @@ export function useAcceptInvite(code: string): { accept: () => void; joining: bo
     running.current = false;
   });
   useEffect(() => {
-    if (accepted && signedIn) void join();
-  }, [accepted, signedIn]);
+    if (accepted && signedIn && focused) void join();
+  }, [accepted, signedIn, focused]);
 
   return {
     joining: arrived || (accepted && signedIn),

@@ -3,7 +3,6 @@ import * as Sharing from "expo-sharing";
 
 export async function sharePicture(pngBase64: string, fileName: string): Promise<void> {
   const file = new File(Paths.cache, fileName);
-  // Android's encoder wraps its lines.
-  file.write(pngBase64.replace(/\s/g, ""), { encoding: "base64" });
+  file.write(pngBase64, { encoding: "base64" });
   await Sharing.shareAsync(file.uri, { mimeType: "image/png", UTI: "public.png" });
 }

@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function GroupHeader({ group, collapsed, onInvite, children }: Props): ReactNode {
-  const { name, photoUrl, areaName } = group;
+  const { name, photoUrl } = group;
   const openMenu = useGroupMenu(group, onInvite);
   const edits = useQueuedWrites((write) => write.url === `/groups/${group.id}` && !write.failure);
   const members = memberCountLabel(group.memberCount);
@@ -63,7 +63,6 @@ export function GroupHeader({ group, collapsed, onInvite, children }: Props): Re
                 icon={isPrivate ? "lock-closed" : "earth"}
                 label={isPrivate ? "Private" : "Public"}
               />
-              {areaName ? <Pill tone="glass" icon="location" label={areaName} /> : null}
               {edits.length > 0 && <Pill tone="warning" label="Pending sync" />}
             </View>
           </View>

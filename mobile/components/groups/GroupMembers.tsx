@@ -7,7 +7,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Field, IconButton, Notice, QueryState, Text } from "@/components/ui";
+import { Field, IconButton, Notice, Pill, QueryState, Text } from "@/components/ui";
 import { SKILL_LABELS } from "@/constants/skillLevels";
 import { space } from "@/constants/theme";
 import { useMemberActions } from "@/hooks/useMemberActions";
@@ -57,6 +57,9 @@ function Roll({ group, list }: { group: Group; list: MemberList }): ReactNode {
                 action={{ label: "Review", onPress: () => setReviewing(true) }}
               />
             )}
+            {group.areaName ? (
+              <Pill icon="location" label={group.areaName} style={styles.area} />
+            ) : null}
             {group.description ? <Text tone="secondary">{group.description}</Text> : null}
             {(items.length >= SEARCHABLE_FROM || search !== "") && (
               <Field
@@ -110,5 +113,6 @@ function Roll({ group, list }: { group: Group; list: MemberList }): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.card },
+  area: { alignSelf: "flex-start" },
   top: { gap: space.md, paddingBottom: space.sm },
 }));

@@ -116,7 +116,7 @@ function InviteDetails({ group, invite }: { group: Group; invite: Invite }): Rea
       </View>
 
       <View style={styles.section}>
-        <InviteLimitFields key={inviteCode} groupId={group.id} invite={invite} />
+        <InviteLimitFields groupId={group.id} invite={invite} />
         <Button
           variant="danger"
           icon="refresh"
