@@ -25,9 +25,15 @@ test("opens at the news, holds the reader's place and reaches any old message", 
   await expect(jump).not.toHaveAccessibleName(count!);
   expect(await bubble(phone, "Note 201").boundingBox()).toEqual(place);
 
+  await phone.getByRole("button", { name: "Dee Dinker's profile" }).last().dispatchEvent("click");
+  await expect(phone).toHaveURL(/players/);
+  await phone.goBack();
+  await expect(bubble(phone, "Note 203")).toBeInViewport();
+
   await jump.click();
   await expect(bubble(phone, "Still true?")).toBeInViewport();
   await expect.poll(async () => (await chat.summary(val))?.unreadCount).toBe(0);
+  await fillChat(server, chat.channelId, [olive, dee], 600);
   await chat.say(olive, "Following along");
   await expect(bubble(phone, "Following along")).toBeInViewport({ ratio: 1 });
 

@@ -112,6 +112,7 @@ function QuoteBlock({
 
 const useStyles = themedStyles(({ colors, tones }) => ({
   bubble: {
+    minWidth: 36,
     maxWidth: "100%",
     gap: space.xs,
     paddingHorizontal: space.md,

@@ -1,5 +1,5 @@
 import type { Group } from "@paddlerack/core/groups/group";
-import { useMemo, type ReactNode } from "react";
+import { useEffect, useMemo, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { BlankState, Skeleton } from "@/components/ui";
 import { space } from "@/constants/theme";
@@ -7,6 +7,7 @@ import type { ConversationView } from "@/lib/chat/Conversation";
 import { buildRows } from "@/lib/chat/rows";
 import { useChat } from "./ChatContext";
 import { MessageList } from "./MessageList";
+import { useCollapsed } from "./useCollapsed";
 
 interface Props {
   view: ConversationView;
@@ -19,7 +20,13 @@ interface Props {
 export function ChatBody({ view, group, blockedIds, reading }: Props): ReactNode {
   const { conversation, myId } = useChat();
   const rows = useMemo(() => buildRows(view, myId, blockedIds), [view, myId, blockedIds]);
+  const collapsed = useCollapsed();
 
+  useEffect(() => {
+    if (collapsed) conversation.viewport.landAtBookmark();
+  }, [collapsed, conversation]);
+
+  if (collapsed) return null;
   if (rows.length > 0) {
     return (
       <MessageList

@@ -49,6 +49,7 @@ export function useListPosition(
   const [loaded, setLoaded] = useState(false);
   const following = useRef(atFoot);
   const size = useRef({ offset: 0, content: 0, window: 0 });
+  const contentAtLastScroll = useRef(0);
   const landed = useRef(view.landing);
   const secondSnap = useRef<ReturnType<typeof setTimeout>>(undefined);
   const onCommitLayoutEffect = usePrependAnchor(list, { loaded, following, landing: view.landing });
@@ -66,6 +67,7 @@ export function useListPosition(
       void conversation.viewport.load("older");
     if (endIndex >= rows.length - ROWS_AHEAD && !view.paging.newer)
       void conversation.viewport.load("newer");
+    conversation.viewport.bookmark = following.current ? null : (seqOf(rows[startIndex]) ?? null);
     // The last messages may have no row of their own, if their author is blocked.
     const seen = following.current ? view.messages.at(-1)?.seq : seqOf(rows[endIndex]);
     if (reading && seen) conversation.seen(seen);
@@ -134,15 +136,15 @@ export function useListPosition(
         resized();
       },
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-        // A screen that is covered has no size in a browser.
-        if (!reading) return;
-        const movedBack = contentOffset.y < size.current.offset;
+        // Rows that arrive or are measured shift the offset too, but by no more than they add.
+        const reflow = Math.abs(contentSize.height - contentAtLastScroll.current);
+        const movedBack = size.current.offset - contentOffset.y > reflow;
+        contentAtLastScroll.current = contentSize.height;
         size.current = {
           offset: contentOffset.y,
           content: contentSize.height,
           window: layoutMeasurement.height,
         };
-        // Growing content also leaves the foot behind, but only the reader moves backward.
         if (loaded && (movedBack || isAtFoot())) setFollowing(isAtFoot());
         takeStock();
       },

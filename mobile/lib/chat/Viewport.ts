@@ -20,6 +20,8 @@ export class Viewport {
   paging: Paging = {};
   /** The "New messages" line sits above this message. */
   firstUnreadSeq: number | null = null;
+  /** Set by the list: the message at its top, or null while it follows the newest. */
+  bookmark: number | null = null;
   /** Some message in the stretch on show. Undefined shows the newest stretch. */
   private anchor: number | undefined;
   private moves = 0;
@@ -72,6 +74,11 @@ export class Viewport {
     this.land({ seq: null }, this.shown.hasNewer);
   }
 
+  /** For a list that is taken down and must come back where it was. */
+  landAtBookmark(): void {
+    this.land({ seq: this.bookmark }, true);
+  }
+
   reset(): void {
     this.moves += 1;
     this.firstUnreadSeq = null;
@@ -110,6 +117,7 @@ export class Viewport {
 
   private land(target: Omit<Landing, "layout">, anew: boolean): void {
     this.anchor = target.seq ?? undefined;
+    this.bookmark = target.seq;
     this.landing = { ...target, layout: this.landing.layout + Number(anew) };
     this.forgetFailures();
     this.onChange();
