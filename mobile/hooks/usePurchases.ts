@@ -29,6 +29,8 @@ export function usePurchases(): Purchases {
   }
 
   async function buy(plan: Plan): Promise<void> {
+    // Already paid for, but the receipt never reached the server.
+    if (await billing.status()) return restore();
     const purchase = await billing.purchase(plan);
     if (purchase.outcome === "bought") await redeem(purchase.receipt);
     if (purchase.outcome === "failed") toast.error(purchase.message);
