@@ -7,6 +7,7 @@ import {
 } from "@paddlerack/core/chat/message";
 import { notFound } from "../platform/refusal";
 import type { Unit } from "../platform/transaction";
+import { broadcast } from "./broadcast";
 import { presentMessage, searchable } from "./messages";
 import { NOTICE_DELAY } from "./notices";
 
@@ -81,7 +82,7 @@ export async function appendMessages(
   const messages = rows.map((row, index) =>
     presentMessage({ ...row, ...UNTOUCHED }, entries[index]?.quote),
   );
-  afterCommit(({ realtime }) => realtime.emit({ channelId }, "chat.message", ...messages));
+  afterCommit(({ realtime }) => broadcast(realtime, channelId, "chat.message", messages));
   const admissible = stored.filter((row) => row.state === "active");
   return { messages, allAdmissible: admissible.length === entries.length };
 }

@@ -8,11 +8,11 @@ import type { Seat } from "./access";
 
 export type MemberReadState = ReadState & { groupId: string; userId: string };
 
-/** Cards and text of one author that lie past the marker, found through the author's index. */
+/** Cards and text of one author that lie past the marker, found through the index on `-seq`. */
 const unreadBy = (author: string): ReturnType<typeof sql<number>> => sql<number>`(
   select count(*) from messages
   where user_id = ${sql.ref(author)} and channel_id = markers.channel_id
-    and seq > markers.read_seq and (kind is null or kind = 'game')
+    and -seq < -markers.read_seq and (kind is null or kind = 'game')
 )`;
 
 /**
@@ -36,8 +36,8 @@ export async function loadReadStates(
       sql<number>`coalesce((
         select seq from messages
         where user_id = memberships.user_id and channel_id = channels.id
-          and seq > coalesce(own.read_seq, 0) and kind is null
-        order by seq desc limit 1
+          and -seq < -coalesce(own.read_seq, 0) and kind is null
+        order by -seq limit 1
       ), own.read_seq, 0)`.as("readSeq"),
     )
     .where("memberships.groupId", "in", groupIds)

@@ -116,7 +116,6 @@ test("a change to a message with hundreds of replies reaches an open socket whol
   );
 
   await chat.remove(dee, { seq });
-  await socket.flush();
 
-  expect(socket.received("chat.updated")).toHaveLength(251);
+  await expect.poll(() => socket.received("chat.updated")).toHaveLength(251);
 });

@@ -6,6 +6,7 @@ import type { MessagesTable } from "../platform/database/tables/chat";
 import { Refusal } from "../platform/refusal";
 import type { Unit } from "../platform/transaction";
 import { lockChannel, mentionsEveryone, requireSeat, type Seat } from "./access";
+import { broadcast } from "./broadcast";
 import { loadPins } from "./history";
 import { loadMessages, messagesOf, requireMessage, searchable, topicOf } from "./messages";
 
@@ -104,7 +105,7 @@ async function revise(
   const changed = await loadMessages(
     messagesOf(db, channelId).where("messages.rev", ">=", rev).orderBy("messages.rev"),
   );
-  unit.afterCommit(({ realtime }) => realtime.emit({ channelId }, "chat.updated", ...changed));
+  unit.afterCommit(({ realtime }) => broadcast(realtime, channelId, "chat.updated", changed));
   return changed[0] as ChatMessage;
 }
 

@@ -74,13 +74,12 @@ test("a rush with repeats, refusals and an outsider in it leaves no hole and no 
     "invalid_input",
     "invalid_input",
   ]);
-  await listener.flush();
 
   const { items } = await chat.page(olive, "after=2&limit=500");
   expect(items.map(({ seq, rev }) => [seq, rev])).toEqual(
     Array.from({ length: 120 }, (_, index) => [index + 3, index + 3]),
   );
-  expect(listener.received("chat.message")).toEqual(items);
+  await expect.poll(() => listener.received("chat.message")).toEqual(items);
   const fromDee = items.filter((message) => message.userId === dee.id);
   expect(fromDee.map((message) => message.clientId)).toEqual(clientIds);
 });

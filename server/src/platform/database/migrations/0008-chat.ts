@@ -46,7 +46,8 @@ export const createChat: Step = async (db) => {
     .execute();
   for (const index of [
     "messages_by_rev on messages (channel_id, rev)",
-    "messages_by_author on messages (user_id, channel_id, seq)",
+    // Negated, so that PostgreSQL can't prefer the primary key and walk a whole channel for one author.
+    "messages_by_author on messages (user_id, channel_id, (-seq))",
     "messages_by_quote on messages (channel_id, reply_to_seq, seq) where reply_to_seq is not null",
     "messages_pinned on messages (channel_id, seq) where pinned = true",
   ]) {
