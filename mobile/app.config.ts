@@ -6,6 +6,10 @@ import { APP_NAME, COMMAND_NAME, LINK_SCHEME } from "../core/src/brand";
 const BRAND_COLOR = "#5A67D8";
 const appId = process.env.APP_ID ?? `app.${COMMAND_NAME}`;
 
+// Phones hand a server's links to the app only over HTTPS.
+const SERVER_URL = process.env.SERVER_URL;
+const linkHost = SERVER_URL?.startsWith("https://") ? new URL(SERVER_URL).hostname : undefined;
+
 const config: ExpoConfig = {
   name: APP_NAME,
   slug: COMMAND_NAME,
@@ -17,12 +21,27 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     usesAppleSignIn: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     infoPlist: {
       NSLocalNetworkUsageDescription: `${APP_NAME} connects to your club's server when it runs on this network.`,
     },
   },
   android: {
     package: appId,
+    intentFilters: linkHost
+      ? [
+          {
+            action: "VIEW",
+            autoVerify: true,
+            category: ["BROWSABLE", "DEFAULT"],
+            data: ["/join/", "/events/"].map((pathPrefix) => ({
+              scheme: "https",
+              host: linkHost,
+              pathPrefix,
+            })),
+          },
+        ]
+      : undefined,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
@@ -62,7 +81,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { serverUrl: process.env.SERVER_URL, mapboxToken: process.env.MAPBOX_TOKEN },
+  extra: { serverUrl: SERVER_URL, mapboxToken: process.env.MAPBOX_TOKEN },
 };
 
 export default config;

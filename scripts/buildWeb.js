@@ -7,8 +7,10 @@ import { EXPO_ENVIRONMENT, run } from "./run.js";
 import { buildServiceWorker } from "./serviceWorker.js";
 
 const OUTPUT = "dist/web";
-// The top level is twenty times slower, for a tenth off the size.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+// The top level is twenty times slower for a tenth off the size, which only the first load repays.
+const brotliFor = (name) => ({
+  params: { [constants.BROTLI_PARAM_QUALITY]: name.includes("entry-") ? 11 : 9 },
+});
 
 await rm(OUTPUT, { recursive: true, force: true });
 run(`npx expo export --platform web --output-dir ../${OUTPUT}`, {
@@ -24,7 +26,7 @@ await Promise.all(
   compressible.map(async (name) => {
     const file = join(OUTPUT, name);
     const bytes = await readFile(file);
-    await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI));
+    await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, brotliFor(name)));
     await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
   }),
 );
