@@ -80,6 +80,12 @@ test("scrolling back through 5,000 messages mounts few rows and never jumps", as
       };
     });
 
+  // A real scroll is many small steps. One leap while the list first settles passes for a reflow.
+  await expect(async () => {
+    await list.evaluate((scroller) => (scroller.scrollTop -= 100));
+    await expect(button(phone, "Jump to latest")).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [20], timeout: 15_000 });
+
   let pages = 0;
   let mostMounted = 0;
   while (!(await phone.getByText("The start of Dawn Dinkers").count())) {

@@ -54,10 +54,11 @@ export const Composer = memo(function Composer({
   const kept =
     useAppSelector((state) => state.chatUnsent.channels[channelId]?.draft) ?? EMPTY_DRAFT;
   const [editing, setEditing] = useState<{ message: ChatMessage; draft: Draft } | null>(null);
-  const [caret, setCaret] = useState(Infinity);
+  const [selectionEnd, setSelectionEnd] = useState(Infinity);
   const [pickingGame, setPickingGame] = useState(false);
 
   const draft = editing?.draft ?? kept;
+  const caret = Math.min(selectionEnd, draft.text.length);
   const suggestions = suggestMentions(draft.text, caret, mentionable);
   const text = encodeDraft(draft, mentionable);
   const room = MAX_MESSAGE_LENGTH - messageLength(text);
@@ -84,7 +85,7 @@ export const Composer = memo(function Composer({
   function mention(person: Mentionable): void {
     const completed = completeMention(draft, caret, person);
     write(completed);
-    setCaret(caret + completed.text.length - draft.text.length);
+    setSelectionEnd(caret + completed.text.length - draft.text.length);
     input.current?.focus();
   }
 
@@ -151,7 +152,7 @@ export const Composer = memo(function Composer({
             write({ ...draft, text: typed });
             if (!editing && typed) conversation.typists.announce();
           }}
-          onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
+          onSelectionChange={({ nativeEvent }) => setSelectionEnd(nativeEvent.selection.end)}
           onEnter={() => (suggestions[0] ? mention(suggestions[0]) : void submit())}
         />
         <IconButton
