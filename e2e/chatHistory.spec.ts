@@ -105,7 +105,10 @@ test("scrolling back through 5,000 messages mounts few rows and never jumps", as
         .replace(/limit=\d+/, limit),
     });
     await expect.poll(async () => (await survey()).offset, { intervals: [20] }).toBeGreaterThan(0);
-    const after = await survey();
+    let after = await survey();
+    await expect
+      .poll(async () => (after = await survey()).tops.length, { intervals: [20] })
+      .toBeGreaterThanOrEqual(before.tops.length - 1);
     expect(before.tops.length).toBeGreaterThan(3);
     // A browser scrolls by whole pixels, and rows sit at fractions of one.
     const now = new Map(after.tops);

@@ -3,6 +3,8 @@ import { useEffect, useRef } from "react";
 import type { Row } from "@/lib/chat/rows";
 import type { PrependAnchor } from "./usePrependAnchor";
 
+const LISTENS_AGAIN_MS = 110;
+
 interface Place {
   firstKey: string | undefined;
   key: string;
@@ -52,7 +54,11 @@ export const usePrependAnchor: PrependAnchor = (list, { loaded, following, landi
     const scroller: HTMLElement = list.current.getScrollableNode();
     const rows = list.current.props.data ?? [];
     const held = place.current;
-    if (held && held.firstKey !== rows[0]?.key) heldSince.current = landing;
+    if (held && held.firstKey !== rows[0]?.key) {
+      heldSince.current = landing;
+      // Until it hears the true offset, it may leave rows at the foot of the window undrawn.
+      setTimeout(() => scroller.dispatchEvent(new Event("scroll")), LISTENS_AGAIN_MS);
+    }
     if (held && heldSince.current === landing && !following.current) {
       const y = list.current.getLayout(rows.findIndex(({ key }) => key === held.key))?.y;
       if (y !== undefined && Math.abs(y - held.gap - scroller.scrollTop) >= 1)
