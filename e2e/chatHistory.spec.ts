@@ -106,9 +106,10 @@ test("scrolling back through 5,000 messages mounts few rows and never jumps", as
     });
     await expect.poll(async () => (await survey()).offset, { intervals: [20] }).toBeGreaterThan(0);
     let after = await survey();
+    // Rows are drawn again a moment after the page lands.
     await expect
-      .poll(async () => (after = await survey()).tops.length, { intervals: [20] })
-      .toBeGreaterThanOrEqual(before.tops.length - 1);
+      .poll(async () => (after = await survey()).tops.map(([note]) => note), { intervals: [20] })
+      .toEqual(expect.arrayContaining(before.tops.slice(1, -1).map(([note]) => note)));
     expect(before.tops.length).toBeGreaterThan(3);
     // A browser scrolls by whole pixels, and rows sit at fractions of one.
     const now = new Map(after.tops);
