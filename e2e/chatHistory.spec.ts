@@ -96,8 +96,8 @@ test("scrolling back through 5,000 messages mounts few rows and never jumps", as
     }).toPass({ intervals: [20], timeout: 15_000 });
     const before = await survey();
     const request = held.pop()!;
-    // Larger pages after the first ten keep the journey short.
-    const limit = ++pages > 10 ? "limit=500" : "$&";
+    // Larger pages keep the journey short. FlashList lays out only some 250 rows in one pass.
+    const limit = ++pages > 10 ? "limit=200" : "$&";
     await request.continue({
       url: request
         .request()
