@@ -91,7 +91,9 @@ test("scrolling back through 5,000 messages mounts few rows and never jumps", as
   while (!(await phone.getByText("The start of Dawn Dinkers").count())) {
     await expect(async () => {
       await list.evaluate((scroller) => (scroller.scrollTop = 0));
-      expect((await survey()).offset).toBe(0);
+      const { offset, tops } = await survey();
+      expect(offset).toBe(0);
+      expect(tops.length).toBeGreaterThan(3);
       expect(held).toHaveLength(1);
     }).toPass({ intervals: [20], timeout: 15_000 });
     const before = await survey();
