@@ -4,6 +4,7 @@ import type { ChatClientEvents, ChatServerEvents } from "./chat/socket";
 import type { EventServerEvents } from "./events/socket";
 import { idSchema } from "./fields";
 import type { GroupServerEvents } from "./groups/socket";
+import type { LeagueServerEvents } from "./leagues/socket";
 import type { Notification } from "./notifications/notification";
 import type { RefusalBody } from "./refusals";
 
@@ -21,7 +22,8 @@ export function roomName(room: Room): string {
 }
 
 /** Event name to payload. Under load, further payloads follow as further arguments. */
-export interface ServerEvents extends ChatServerEvents, EventServerEvents, GroupServerEvents {
+export interface ServerEvents
+  extends ChatServerEvents, EventServerEvents, GroupServerEvents, LeagueServerEvents {
   "me.updated": User;
   notification: Notification;
   "notifications.read": { unreadCount: number };

@@ -17,11 +17,14 @@ function call(client: ApiClient, route: string, row: Row, world: World) {
     groups: world.groupId,
     events: world.eventId,
     channels: world.channelId,
+    leagues: world.league.id,
   };
   const path = template
     .replace("{id}", ids[template.split("/")[1]!] ?? "unknown")
     .replace("{userId}", () => (world.cast[row.target!] as TestPlayer).id)
     .replace("{entryId}", world.entryId)
+    .replace("{matchId}", world.matchId)
+    .replace("{teamId}", world.league.teams[0]!.id)
     .replace("{seq}", String(world.seq));
   return client.call(method, `${path}?${row.query?.(world) ?? ""}`, row.body?.(world));
 }
@@ -88,6 +91,7 @@ test("those outside the group hear nothing that happens in it", async () => {
   for (const route of [
     "PATCH /groups/{id}",
     "POST /events",
+    "POST /leagues",
     "PUT /events/{id}/rsvp",
     "POST /channels/{id}/messages",
   ]) {

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { ClientEvents } from "@paddlerack/core/socket";
 import { gameForm } from "../testing/games";
+import { leagueForm, matchForm } from "../testing/leagues";
 import { ROLES, type Role, type World } from "./world";
 
 /** Each role's answer: let through, or the status that refuses it. */
@@ -136,6 +137,23 @@ export const ROUTES: Record<string, Row> = {
   },
   "PUT /channels/{id}/messages/{seq}/pin": { rule: admins, body: () => ({ pinned: true }) },
   "POST /channels/{id}/messages/{seq}/report": { rule: only("member", "admin", "owner") },
+
+  "GET /groups/{id}/leagues": { rule: members },
+  "POST /leagues": {
+    rule: members,
+    body: ({ groupId, cast }) => leagueForm(groupId, [cast.going, cast.waiting]),
+  },
+  "GET /leagues/{id}": { rule: members },
+  "PATCH /leagues/{id}": { rule: host, body: () => ({ status: "finished" }) },
+  "DELETE /leagues/{id}": { rule: host, once: true },
+  "POST /leagues/{id}/teams": {
+    rule: host,
+    body: ({ cast }) => ({ playerIds: [cast.waiting.id] }),
+  },
+  "DELETE /leagues/{id}/teams/{teamId}": { rule: host },
+  "POST /leagues/{id}/matches": { rule: host, body: ({ league }) => matchForm(league) },
+  "PUT /leagues/{id}/matches/{matchId}": { rule: host, body: ({ league }) => matchForm(league) },
+  "DELETE /leagues/{id}/matches/{matchId}": { rule: host },
 };
 
 const rooms = ({ groupId, channelId, eventId }: World): object[] => [

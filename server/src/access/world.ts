@@ -1,11 +1,13 @@
+import type { League } from "@paddlerack/core/leagues/league";
 import { ApiClient } from "../testing/client";
 import { TestChat } from "../testing/chat";
 import { createGroup, joinGroup } from "../testing/club";
 import { allGoing, hostGame, readGame } from "../testing/games";
+import { leagueForm, leagueWithMatch } from "../testing/leagues";
 import type { TestPlayer } from "../testing/player";
 import type { TestServer } from "../testing/testServer";
 
-/** The host is a plain member who made the game and wrote the message. */
+/** The host is a plain member who made the game and the league, and wrote the message. */
 export const ROLES = [
   "signedOut",
   "outsider",
@@ -31,6 +33,8 @@ export interface World {
   /** A place on the game's waitlist. */
   entryId: string;
   seq: number;
+  league: League;
+  matchId: string;
 }
 
 /** A public group with a full game and a message. All have Pro, so no limit hides a way in. */
@@ -51,6 +55,7 @@ export async function buildWorld(server: TestServer): Promise<World> {
   await allGoing([host, going, waiting], game);
   const { roster } = await readGame(host, game);
   const { seq } = await new TestChat(group).say(host, "Bring a spare ball");
+  const { league, match } = await leagueWithMatch(host, leagueForm(group.id, [host, going]));
   return {
     cast: { ...cast, signedOut: new ApiClient(server.url) },
     groupId: group.id,
@@ -59,5 +64,7 @@ export async function buildWorld(server: TestServer): Promise<World> {
     eventId: game.id,
     entryId: roster.waitlist[0]?.entryId ?? "",
     seq,
+    league,
+    matchId: match.id,
   };
 }

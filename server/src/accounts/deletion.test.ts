@@ -8,6 +8,7 @@ import { TestChat } from "../testing/chat";
 import { createGroup, joinGroup } from "../testing/club";
 import { listCourts, TEST_COURT } from "../testing/courts";
 import { allGoing, answer, hostGame, namesOn, noticesOf, readGame } from "../testing/games";
+import { leagueForm, leagueWithMatch } from "../testing/leagues";
 import { LoginVisit } from "../testing/login";
 import { TestPlayer } from "../testing/player";
 import { serverForSuite } from "../testing/serverForSuite";
@@ -62,6 +63,10 @@ test("after using everything and deleting the account, no table holds its name o
   await allGoing([zeb, ada, bo], full);
   await zeb.post(`/events/${full.id}/guests`, { name: "Gus Guest", clientId: randomUUID() });
 
+  const teams = [{ name: `Team ${NAME}`, playerIds: [zeb.id] }, { playerIds: [ada.id] }];
+  const { league } = await leagueWithMatch(zeb, leagueForm(group.id, [], { teams }));
+  await zeb.post("/leagues", leagueForm(group.id, [zeb, bo]));
+
   const chat = new TestChat(group);
   const hello = await chat.say(zeb, `Hello <@${ada.id}>`);
   const reply = await chat.say(ada, `Welcome <@${zeb.id}> and <@${bo.id}>`, {
@@ -86,6 +91,10 @@ test("after using everything and deleting the account, no table holds its name o
   expect(await noticesOf(ada, "cancelled")).not.toEqual([]);
   expect(await ada.get(`/courts/${courtId}/reviews`)).toMatchObject({
     items: [{ displayName: "Deleted player", text: "Good nets" }],
+  });
+  expect(await ada.get(`/leagues/${league.id}`)).toMatchObject({
+    adminId: ada.id,
+    standings: [{ name: "Deleted player", won: 1 }, { name: "Ada" }],
   });
   expect((await chat.page(ada)).people).toContainEqual(
     expect.objectContaining({ userId: zeb.id, displayName: "Deleted player" }),
