@@ -2,9 +2,9 @@ import { REFUSALS } from "@paddlerack/core/refusals";
 import { expect, test } from "vitest";
 import { FEATURES } from "../features";
 import type { ApiClient } from "../testing/client";
-import type { TestPlayer } from "../testing/player";
 import { serverForSuite } from "../testing/serverForSuite";
 import { RecordingSocket } from "../testing/socket";
+import { pathOf } from "./paths";
 import { ROUTES, SOCKET_EVENTS, type Row } from "./table";
 import { buildWorld, ROLES, type Role, type World } from "./world";
 
@@ -12,21 +12,8 @@ const server = await serverForSuite();
 const unchanged = await buildWorld(server);
 
 function call(client: ApiClient, route: string, row: Row, world: World) {
-  const [method, template] = route.split(" ") as [Parameters<ApiClient["call"]>[0], string];
-  const ids: Record<string, string> = {
-    groups: world.groupId,
-    events: world.eventId,
-    channels: world.channelId,
-    leagues: world.league.id,
-  };
-  const path = template
-    .replace("{id}", ids[template.split("/")[1]!] ?? "unknown")
-    .replace("{userId}", () => (world.cast[row.target!] as TestPlayer).id)
-    .replace("{entryId}", world.entryId)
-    .replace("{matchId}", world.matchId)
-    .replace("{teamId}", world.league.teams[0]!.id)
-    .replace("{seq}", String(world.seq));
-  return client.call(method, `${path}?${row.query?.(world) ?? ""}`, row.body?.(world));
+  const [method] = route.split(" ") as [Parameters<ApiClient["call"]>[0]];
+  return client.call(method, pathOf(route, row, world), row.body?.(world));
 }
 
 /** A 409 is about the state of a thing that the caller was let through to. */

@@ -9,11 +9,14 @@ export function pathOf(route: string, row: Row, world: World): string {
     groups: world.groupId,
     events: world.eventId,
     channels: world.channelId,
+    leagues: world.league.id,
   };
   const path = template
     .replace("{id}", ids[template.split("/")[1] ?? ""] ?? "unknown")
     .replace("{userId}", () => (world.cast[row.target ?? "member"] as TestPlayer).id)
     .replace("{entryId}", world.entryId)
+    .replace("{matchId}", world.matchId)
+    .replace("{teamId}", world.league.teams[0]?.id ?? "unknown")
     .replace("{seq}", String(world.seq));
   return `${path}?${row.query?.(world) ?? ""}`;
 }
