@@ -9,7 +9,9 @@ import { GroupGate } from "@/components/groups/GroupGate";
 import { GroupHeader } from "@/components/groups/GroupHeader";
 import { GroupMembers } from "@/components/groups/GroupMembers";
 import { InviteSheet } from "@/components/groups/InviteSheet";
+import { GroupLeagues } from "@/components/leagues/GroupLeagues";
 import { Screen, Segmented } from "@/components/ui";
+import { useGroupLeaguesQuery } from "@/slices/leagueEndpoints";
 
 export function GroupScreen(): ReactNode {
   return <GroupGate>{(group) => <GroupTabs group={group} />}</GroupGate>;
@@ -17,10 +19,12 @@ export function GroupScreen(): ReactNode {
 
 function GroupTabs({ group }: { group: Group }): ReactNode {
   const params = useLocalSearchParams<{ tab?: string; invite?: string }>();
+  const hasLeagues = Boolean(useGroupLeaguesQuery(group.id).currentData?.items.length);
   const tabs = [
     { value: "chat", label: "Chat", badge: group.unreadCount },
     { value: "events", label: "Events" },
     { value: "members", label: "Members", badge: group.requestCount },
+    ...(hasLeagues || params.tab === "leagues" ? [{ value: "leagues", label: "Leagues" }] : []),
   ];
   const tab = tabs.find(({ value }) => value === params.tab)?.value ?? "chat";
 
@@ -51,6 +55,7 @@ function GroupTabs({ group }: { group: Group }): ReactNode {
       )}
       {tab === "events" && <GroupEvents groupId={group.id} />}
       {tab === "members" && <GroupMembers group={group} />}
+      {tab === "leagues" && <GroupLeagues group={group} />}
       <InviteSheet
         group={group}
         open={group.can.administer && params.invite === "1"}

@@ -4,6 +4,7 @@ import { useResumeInvite } from "@/hooks/useAcceptInvite";
 import { useLiveGroups } from "@/hooks/useLiveGroups";
 import { useGameReminders } from "@/hooks/useGameReminders";
 import { useLiveGames } from "@/hooks/useLiveGames";
+import { useLiveLeagues } from "@/hooks/useLiveLeagues";
 import { useSavedRosters } from "@/hooks/useSavedRosters";
 import { usePush } from "@/hooks/usePush";
 
@@ -16,5 +17,6 @@ export function Watchers(): ReactNode {
   useLiveGames();
   useGameReminders();
   useSavedRosters();
+  useLiveLeagues();
   return <ChatWatchers />;
 }

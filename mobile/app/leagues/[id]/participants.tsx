@@ -1,0 +1,1 @@
+export { ParticipantsScreen as default } from "@/screens/ParticipantsScreen";
