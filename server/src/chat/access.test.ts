@@ -25,7 +25,11 @@ async function expectShutOut(chat: TestChat, player: TestPlayer) {
     ["POST", `${message}/report`],
   ] as const;
   for (const [method, path, body] of calls) {
-    expect([method, path, (await player.call(method, path, body)).status]).toEqual([method, path, 404]);
+    expect([method, path, (await player.call(method, path, body)).status]).toEqual([
+      method,
+      path,
+      404,
+    ]);
     expect((await server.signedOut.call(method, path, body)).status).toBe(401);
   }
   const socket = await player.connect();

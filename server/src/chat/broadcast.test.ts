@@ -26,5 +26,10 @@ test("a rush is gathered in order, and a quiet channel never waits", () => {
 
   vi.runAllTimers();
   broadcast(realtime, "busy", "chat.message", revised(12));
-  expect(sent).toEqual(["chat.message 7,8,9", "chat.updated 10", "chat.message 11", "chat.message 12"]);
+  expect(sent).toEqual([
+    "chat.message 7,8,9",
+    "chat.updated 10",
+    "chat.message 11",
+    "chat.message 12",
+  ]);
 });

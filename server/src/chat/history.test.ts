@@ -41,7 +41,14 @@ test("history pages both ways and around an old message", async () => {
 
 test("a wrong position or limit is refused", async () => {
   const { chat, val } = await createChat(server);
-  for (const query of ["before=x", "since=-1", "since=1.5", "limit=0", "before=1e20", "before=2&since=1"]) {
+  for (const query of [
+    "before=x",
+    "since=-1",
+    "since=1.5",
+    "limit=0",
+    "before=1e20",
+    "before=2&since=1",
+  ]) {
     await expect(chat.page(val, query)).rejects.toThrow("invalid_input");
   }
 });
@@ -62,7 +69,7 @@ test("a client at 32 reaches all 200 that it missed", async () => {
   const { chat, val } = await chatOf(232);
   const missed: number[] = [];
 
-  for (let page = { rev: 32, hasMore: true }; page.hasMore; ) {
+  for (let page = { rev: 32, hasMore: true }; page.hasMore;) {
     const next = await chat.page(val, `since=${page.rev}`);
     missed.push(...next.items.map((message) => message.seq));
     page = next;
@@ -76,46 +83,50 @@ test("the live events, and catching up while things change, each equal a fresh f
     action: fc.constantFrom("say", "reply", "edit", "remove", "react", "pin", "fetch", "fetch"),
     pick: fc.nat(),
   });
-  const property = fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 40 }), async (steps) => {
-    const { chat, olive, val } = await createChat(server);
-    const live = (await chat.page(val)).items;
-    const socket = await chat.listen(val);
-    socket.raw.onAny((event: string, ...messages: ChatMessage[]) => {
-      if (event === "chat.message" || event === "chat.updated") live.push(...messages);
-    });
-    const fetched: ChatMessage[] = [];
-    let rev = 0;
-    const fetchMore = async () => {
-      const page = await chat.page(val, `since=${rev}&limit=2`);
-      fetched.push(...page.items);
-      rev = page.rev;
-      return page.hasMore;
-    };
+  const property = fc.asyncProperty(
+    fc.array(step, { minLength: 30, maxLength: 40 }),
+    async (steps) => {
+      const { chat, olive, val } = await createChat(server);
+      const live = (await chat.page(val)).items;
+      const socket = await chat.listen(val);
+      socket.raw.onAny((event: string, ...messages: ChatMessage[]) => {
+        if (event === "chat.message" || event === "chat.updated") live.push(...messages);
+      });
+      const fetched: ChatMessage[] = [];
+      let rev = 0;
+      const fetchMore = async () => {
+        const page = await chat.page(val, `since=${rev}&limit=2`);
+        fetched.push(...page.items);
+        rev = page.rev;
+        return page.hasMore;
+      };
 
-    const standing: ChatMessage[] = [];
-    for (const { action, pick } of steps) {
-      const target = standing[pick % standing.length];
-      if (action === "fetch") await fetchMore();
-      else if (action === "say" || !target) standing.push(await chat.say(olive, `${pick}`));
-      else if (action === "reply") standing.push(await chat.say(olive, "Re", { replyToSeq: target.seq }));
-      else if (action === "edit") await chat.edit(olive, target, `${pick}`);
-      else if (action === "react") await chat.react(val, target, "👍", pick % 3 > 0);
-      else if (action === "pin") await chat.pin(olive, target, pick % 3 > 0);
-      else {
-        await chat.remove(olive, target);
-        standing.splice(standing.indexOf(target), 1);
+      const standing: ChatMessage[] = [];
+      for (const { action, pick } of steps) {
+        const target = standing[pick % standing.length];
+        if (action === "fetch") await fetchMore();
+        else if (action === "say" || !target) standing.push(await chat.say(olive, `${pick}`));
+        else if (action === "reply")
+          standing.push(await chat.say(olive, "Re", { replyToSeq: target.seq }));
+        else if (action === "edit") await chat.edit(olive, target, `${pick}`);
+        else if (action === "react") await chat.react(val, target, "👍", pick % 3 > 0);
+        else if (action === "pin") await chat.pin(olive, target, pick % 3 > 0);
+        else {
+          await chat.remove(olive, target);
+          standing.splice(standing.indexOf(target), 1);
+        }
       }
-    }
-    while (await fetchMore());
-    await socket.flush();
+      while (await fetchMore());
+      await socket.flush();
 
-    const fresh = await chat.page(val, "limit=500");
-    const latest = (copies: ChatMessage[]) => new Map(copies.map((copy) => [copy.seq, copy]));
-    expect(live.map((message) => message.rev)).toEqual(range(1, fresh.rev));
-    expect(latest(live)).toEqual(latest(fresh.items));
-    expect(latest(fetched)).toEqual(latest(fresh.items));
-    expect(rev).toBe(fresh.rev);
-  });
+      const fresh = await chat.page(val, "limit=500");
+      const latest = (copies: ChatMessage[]) => new Map(copies.map((copy) => [copy.seq, copy]));
+      expect(live.map((message) => message.rev)).toEqual(range(1, fresh.rev));
+      expect(latest(live)).toEqual(latest(fresh.items));
+      expect(latest(fetched)).toEqual(latest(fresh.items));
+      expect(rev).toBe(fresh.rev);
+    },
+  );
   await fc.assert(property, { seed: 4, numRuns: 5 });
 });
 

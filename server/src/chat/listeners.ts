@@ -44,7 +44,11 @@ export const listeners: Binding[] = [
       .select("userId")
       .where("groupId", "=", groupId)
       .execute();
-    await withdrawNotices(unit, groupId, members.map((member) => member.userId));
+    await withdrawNotices(
+      unit,
+      groupId,
+      members.map((member) => member.userId),
+    );
   }),
 
   eventShared.listen((unit, news) => postGameNews(unit, "game", news)),

@@ -8,7 +8,10 @@ const server = await serverForSuite();
 
 test("the groups list counts what others wrote and shows the last message", async () => {
   const { chat, olive, dee, val } = await createChat(server);
-  expect(await chat.summary(olive)).toMatchObject({ unreadCount: 0, lastMessage: { kind: "joined" } });
+  expect(await chat.summary(olive)).toMatchObject({
+    unreadCount: 0,
+    lastMessage: { kind: "joined" },
+  });
 
   await chat.say(dee, "Anyone?");
   const last = await chat.say(dee, `${mentionOf(val.id)}?`);
@@ -27,7 +30,13 @@ test("the marker reaches my other devices only, and moves neither back nor past 
   const state = await chat.read(val, first);
   await Promise.all([tablet.flush(), other.flush()]);
 
-  expect(state).toEqual({ channelId: chat.channelId, readSeq: 3, lastSeq: 4, unreadCount: 1, muted: false });
+  expect(state).toEqual({
+    channelId: chat.channelId,
+    readSeq: 3,
+    lastSeq: 4,
+    unreadCount: 1,
+    muted: false,
+  });
   expect(tablet.received("chat.read")).toEqual([state]);
   expect(other.received("chat.read")).toEqual([]);
   expect(await chat.read(val, { seq: 1 })).toEqual(state);
@@ -72,13 +81,23 @@ test("blocking hides a player from my preview and count until I undo it", async 
 
   await val.put(`/me/blocks/${dee.id}`);
   expect(await val.put(`/me/blocks/${dee.id}`)).toMatchObject({ items: [{ userId: dee.id }] });
-  expect(await chat.summary(val)).toMatchObject({ unreadCount: 0, lastMessage: { text: "", blocked: true } });
-  expect(await chat.summary(olive)).toMatchObject({ unreadCount: 1, lastMessage: { text: "Rude" } });
+  expect(await chat.summary(val)).toMatchObject({
+    unreadCount: 0,
+    lastMessage: { text: "", blocked: true },
+  });
+  expect(await chat.summary(olive)).toMatchObject({
+    unreadCount: 1,
+    lastMessage: { text: "Rude" },
+  });
   expect(await dee.get("/me/blocks")).toEqual({ items: [] });
 
   await val.delete(`/me/blocks/${dee.id}`);
   await tablet.flush();
-  expect(tablet.received("chat.blocks").map(({ userIds }) => userIds)).toEqual([[dee.id], [dee.id], []]);
+  expect(tablet.received("chat.blocks").map(({ userIds }) => userIds)).toEqual([
+    [dee.id],
+    [dee.id],
+    [],
+  ]);
   expect(await chat.summary(val)).toMatchObject({ unreadCount: 1 });
   await expect(val.put(`/me/blocks/${val.id}`)).rejects.toThrow("invalid_input");
   await expect(val.put("/me/blocks/nobody")).rejects.toThrow("not_found");

@@ -27,7 +27,9 @@ export async function loadReadStates(
     .selectFrom("memberships")
     .innerJoin("channels", "channels.groupId", "memberships.groupId")
     .leftJoin("channelMembers as own", (join) =>
-      join.onRef("own.channelId", "=", "channels.id").onRef("own.userId", "=", "memberships.userId"),
+      join
+        .onRef("own.channelId", "=", "channels.id")
+        .onRef("own.userId", "=", "memberships.userId"),
     )
     .select(["channels.id as channelId", "channels.groupId", "memberships.userId"])
     .select(["channels.lastSeq", "channels.lineCount", "own.muted"])

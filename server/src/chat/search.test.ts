@@ -11,9 +11,20 @@ test("search ignores case and accents, and takes every sign as plain text", asyn
   const { chat, dee, val } = await createChat(server);
   const elsewhere = await createChat(server);
   await elsewhere.chat.say(elsewhere.dee, "Another café");
-  const texts = ["CAFÉ after", "100% in", "1000 in", "a_b", "axb", "c:\\net!", "I’m late", "ΚΟΣΜΟΣ", "球场见"];
+  const texts = [
+    "CAFÉ after",
+    "100% in",
+    "1000 in",
+    "a_b",
+    "axb",
+    "c:\\net!",
+    "I’m late",
+    "ΚΟΣΜΟΣ",
+    "球场见",
+  ];
   for (const text of [...texts, mentionOf(val.id)]) await chat.say(dee, text);
-  const find = async (words: string) => (await chat.search(val, words)).items.map(({ text }) => text);
+  const find = async (words: string) =>
+    (await chat.search(val, words)).items.map(({ text }) => text);
 
   expect(await find("cafe")).toEqual(["CAFÉ after"]);
   expect(await find(" AFTÉR  caf ")).toEqual(["CAFÉ after"]);

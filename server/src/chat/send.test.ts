@@ -37,7 +37,10 @@ test("a send retried after a lost acknowledgement makes one message, also after 
   await server.restart();
   const listener = await chat.listen(val);
 
-  expect(await chat.send(await dee.connect(), "Once", { clientId })).toEqual({ ok: true, message: first });
+  expect(await chat.send(await dee.connect(), "Once", { clientId })).toEqual({
+    ok: true,
+    message: first,
+  });
   await listener.flush();
 
   expect(listener.received("chat.message")).toEqual([]);
@@ -163,7 +166,9 @@ test("only an admin mentions everyone", async () => {
 
   expect(await chat.say(olive, text)).toMatchObject({ text });
   await expect(chat.say(dee, text)).rejects.toThrow("everyone_needs_admin");
-  await expect(chat.edit(dee, await chat.say(dee, "Hi"), text)).rejects.toThrow("everyone_needs_admin");
+  await expect(chat.edit(dee, await chat.say(dee, "Hi"), text)).rejects.toThrow(
+    "everyone_needs_admin",
+  );
 });
 
 test("typing reaches the room, from those who are in it", async () => {

@@ -90,12 +90,7 @@ async function vetAndStore(unit: Unit, channelId: string, sends: Send[]): Promis
   return sends.map((send) => outcomes.get(keyOf(send)) ?? notFound());
 }
 
-async function vet(
-  unit: Unit,
-  seat: Seat,
-  send: Send,
-  quoted: ChatMessage[],
-): Promise<Entry> {
+async function vet(unit: Unit, seat: Seat, send: Send, quoted: ChatMessage[]): Promise<Entry> {
   if (mentionsEveryone(send.text) && !seat.moderates) throw new Refusal("everyone_needs_admin");
   const original = quoted.find((message) => message.seq === send.replyToSeq);
   if (send.replyToSeq !== undefined && (!original || isSystemLine(original))) {

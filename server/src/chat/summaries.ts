@@ -16,17 +16,19 @@ export async function summarizeChats(
   for (const ids of chunks(groupIds)) {
     const states = await loadReadStates(db, { userId, groupIds: ids });
     const newest = await loadMessages(
-      db.selectFrom("messages").where((eb) =>
-        eb(
-          eb.refTuple("messages.channelId", "messages.seq"),
-          "in",
-          db
-            .selectFrom("channels")
-            .select(["id", "lastSeq"])
-            .where("groupId", "in", ids)
-            .$asTuple("id", "lastSeq"),
+      db
+        .selectFrom("messages")
+        .where((eb) =>
+          eb(
+            eb.refTuple("messages.channelId", "messages.seq"),
+            "in",
+            db
+              .selectFrom("channels")
+              .select(["id", "lastSeq"])
+              .where("groupId", "in", ids)
+              .$asTuple("id", "lastSeq"),
+          ),
         ),
-      ),
     );
     const previews = await preview(db, userId, newest);
     for (const { groupId, channelId, unreadCount, muted } of states) {

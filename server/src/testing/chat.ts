@@ -51,7 +51,12 @@ export class TestChat {
     return player.delete(this.pathOf(message));
   }
 
-  react(player: TestPlayer, message: Numbered, emoji: ReactionEmoji, on = true): Promise<ChatMessage> {
+  react(
+    player: TestPlayer,
+    message: Numbered,
+    emoji: ReactionEmoji,
+    on = true,
+  ): Promise<ChatMessage> {
     return player.put(`${this.pathOf(message)}/reaction`, { emoji, on });
   }
 
